@@ -1,0 +1,2 @@
+export * from './privacy';
+export type * from './track';

@@ -1,0 +1,11 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every instant in Lamppost is a count of milliseconds since 1970, read from a handed-in clock. */
+export interface Clock {
+  now: () => number;
+}
+
+export const systemClock: Clock = { now: () => Date.now() };
