@@ -1,0 +1,5 @@
+import type { DevServer } from '../server/devServer';
+import type { Cast } from './cast';
+
+export const seedReactions: (server: DevServer, cast: Cast) => Promise<void> = () =>
+  Promise.resolve();

@@ -1,0 +1,3 @@
+import type { DevServer } from '../devServer';
+
+export const addContactRoutes: (server: DevServer) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { DevServer } from '../devServer';
+
+export const addFollowingRoutes: (server: DevServer) => void = () => undefined;

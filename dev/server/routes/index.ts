@@ -1,0 +1,15 @@
+import type { DevServer } from '../devServer';
+import { addContactRoutes } from './contacts';
+import { addFollowingRoutes } from './following';
+import { addSignInRoutes } from './signIn';
+import { addStateRoutes } from './state';
+import { addStreetRoutes } from './streets';
+
+/** The routes under /dev, through which the panel plays the outside world. */
+export function addDevRoutes(server: DevServer): void {
+  addStateRoutes(server);
+  addSignInRoutes(server);
+  addStreetRoutes(server);
+  addContactRoutes(server);
+  addFollowingRoutes(server);
+}

@@ -1,0 +1,3 @@
+import type { DevServer } from '../devServer';
+
+export const addStreetRoutes: (server: DevServer) => void = () => undefined;

@@ -1,0 +1,190 @@
+CREATE TABLE "apple_ids" (
+	"subject_hash" "bytea" PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_sealed" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "apple_nonces" (
+	"nonce_hash" "bytea" PRIMARY KEY NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "codes" (
+	"slot_hash" "bytea" PRIMARY KEY NOT NULL,
+	"address_hash" "bytea" NOT NULL,
+	"address_sealed" "bytea" NOT NULL,
+	"user_id" uuid,
+	"code_hash" "bytea" NOT NULL,
+	"link_hash" "bytea" NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "codes_link_hash_unique" UNIQUE("link_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" "bytea" PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email_hash" "bytea",
+	"email_sealed" "bytea",
+	"email_is_relay" boolean DEFAULT false NOT NULL,
+	"display_name" text,
+	"search_name" text,
+	"avatar_id" uuid,
+	"privacy_trim_m" integer DEFAULT 200 NOT NULL,
+	"mask_seed" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"auto_pause" boolean DEFAULT true NOT NULL,
+	"follow_policy" text,
+	"listed" boolean DEFAULT true NOT NULL,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"onboarded_at" timestamp(3) with time zone,
+	"suspended_at" timestamp(3) with time zone,
+	"deletion_requested_at" timestamp(3) with time zone,
+	"present" boolean GENERATED ALWAYS AS (display_name is not null and suspended_at is null and deletion_requested_at is null) STORED NOT NULL,
+	CONSTRAINT "users_email_hash_unique" UNIQUE("email_hash"),
+	CONSTRAINT "users_avatar_id_unique" UNIQUE("avatar_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cheers" (
+	"run_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "cheers_run_id_user_id_pk" PRIMARY KEY("run_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reaction_counts" (
+	"run_id" uuid PRIMARY KEY NOT NULL,
+	"cheer_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "mutes" (
+	"muter_id" uuid NOT NULL,
+	"muted_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "mutes_muter_id_muted_id_pk" PRIMARY KEY("muter_id","muted_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"station_id" uuid,
+	"week_key" text,
+	"credited_m" integer NOT NULL,
+	"title" text NOT NULL,
+	"visibility" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	"ended_at" timestamp(3) with time zone NOT NULL,
+	"moving_time_s" integer NOT NULL,
+	"distance_m" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leaderboard_entries" (
+	"station_id" uuid NOT NULL,
+	"week_key" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"distance_m" integer NOT NULL,
+	"run_count" integer NOT NULL,
+	"reached_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "leaderboard_entries_station_id_week_key_user_id_pk" PRIMARY KEY("station_id","week_key","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "station_weeks" (
+	"station_id" uuid NOT NULL,
+	"week_key" text NOT NULL,
+	"total_distance_m" bigint NOT NULL,
+	"runner_count" integer NOT NULL,
+	CONSTRAINT "station_weeks_station_id_week_key_pk" PRIMARY KEY("station_id","week_key")
+);
+--> statement-breakpoint
+CREATE TABLE "stations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"neighborhood" text,
+	"timezone" text NOT NULL,
+	"founder_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"total_distance_m" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "apple_ids" ADD CONSTRAINT "apple_ids_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reaction_counts" ADD CONSTRAINT "reaction_counts_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muter_id_users_id_fk" FOREIGN KEY ("muter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muted_id_users_id_fk" FOREIGN KEY ("muted_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "station_weeks" ADD CONSTRAINT "station_weeks_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stations" ADD CONSTRAINT "stations_founder_id_users_id_fk" FOREIGN KEY ("founder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "apple_ids_user_id_index" ON "apple_ids" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "codes_user_id_index" ON "codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_state_created_at_index" ON "follows" USING btree ("followee_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "mutes_muted_id_index" ON "mutes" USING btree ("muted_id");--> statement-breakpoint
+CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "runs_station_id_week_key_user_id_index" ON "runs" USING btree ("station_id","week_key","user_id");--> statement-breakpoint
+CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "stations_lat_lon_index" ON "stations" USING btree ("lat","lon");--> statement-breakpoint
+CREATE INDEX "stations_founder_id_created_at_index" ON "stations" USING btree ("founder_id","created_at");

@@ -1,0 +1,45 @@
+import { DAY_MS, type SignIn } from '@lamppost/core';
+import { eq } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../db/database';
+import { sessions } from '../db/schema';
+import type { Context } from '../platform/context';
+import type { Viewer } from '../platform/feature';
+import { randomToken } from '../platform/secrets';
+import { rooms } from '../platform/sockets';
+import { readAccount } from './account';
+
+const IDLE_LIFETIME_DAYS = 180;
+
+export function tokenHashOf(ctx: Context, token: string): Buffer {
+  return ctx.secrets.hash('session', token);
+}
+
+/** In whole days, so that it moves once a day and does not tell when someone was active. */
+export function sessionExpiry(ctx: Context): number {
+  return (Math.floor(ctx.clock.now() / DAY_MS) + IDLE_LIFETIME_DAYS) * DAY_MS;
+}
+
+export async function startSession(ctx: Context, db: Queryable, userId: string): Promise<SignIn> {
+  const token = randomToken();
+  await db
+    .insert(sessions)
+    .values({ tokenHash: tokenHashOf(ctx, token), userId, expiresAt: sessionExpiry(ctx) });
+  return { token, account: await readAccount(ctx, db, userId) };
+}
+
+export async function prolongSession(ctx: Context, tokenHash: Buffer): Promise<void> {
+  await ctx.db
+    .update(sessions)
+    .set({ expiresAt: sessionExpiry(ctx) })
+    .where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function endSession(ctx: Context, { tokenHash }: Viewer): Promise<void> {
+  await ctx.db.update(sessions).set({ revoked: true }).where(eq(sessions.tokenHash, tokenHash));
+  ctx.sockets.in(rooms.session(tokenHash)).disconnectSockets(true);
+}
+
+export async function endAllSessions(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  await tx.update(sessions).set({ revoked: true }).where(eq(sessions.userId, userId));
+  tx.afterCommit(() => ctx.sockets.in(rooms.runner(userId)).disconnectSockets(true));
+}

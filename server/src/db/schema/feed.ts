@@ -1,0 +1,39 @@
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { userRef } from './accounts';
+import { instant } from './columns';
+import { runs } from './runs';
+
+export const cheers = pgTable(
+  'cheers',
+  {
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    userId: userRef(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.runId, table.userId] }), index().on(table.userId)],
+);
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: uuid().primaryKey(),
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    userId: userRef(),
+    text: text().notNull(),
+    createdAt: instant().notNull(),
+    hidden: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.runId, table.createdAt, table.id), index().on(table.userId)],
+);
+
+export const reactionCounts = pgTable('reaction_counts', {
+  runId: uuid()
+    .primaryKey()
+    .references(() => runs.id, { onDelete: 'cascade' }),
+  cheerCount: integer().notNull().default(0),
+  commentCount: integer().notNull().default(0),
+});

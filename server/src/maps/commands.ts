@@ -1,0 +1,3 @@
+import type { Command } from '../platform/command';
+
+export const mapCommands: Command[] = [];

@@ -1,0 +1,15 @@
+import { operationsApi } from '@lamppost/core';
+import { serve, type Feature } from '../platform/feature';
+
+export const operationsFeature: Feature = {
+  endpoints: [
+    serve(operationsApi.about, ({ config, apple, sms }) => ({
+      operatorEmail: config.OPERATOR_EMAIL,
+      installUrls: {
+        ios: config.IOS_INSTALL_URL ?? null,
+        android: config.ANDROID_INSTALL_URL ?? null,
+      },
+      offers: { apple: apple !== null, phoneNumbers: sms !== null },
+    })),
+  ],
+};

@@ -1,0 +1,55 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+/** A runner's id: a value, a placeholder or a column. */
+export type RunnerId = string | SQLWrapper;
+
+// Each condition takes the names under which its tables stand in the query.
+const table = (name: string): SQLWrapper => sql.identifier(name);
+
+/** Neither has blocked the other. */
+export function notBlocked(one: RunnerId, other: RunnerId): SQL {
+  return sql`(
+    not exists (select from blocks _out where _out.blocker_id = ${one} and _out.blocked_id = ${other})
+    and not exists (select from blocks _in where _in.blocked_id = ${one} and _in.blocker_id = ${other})
+  )`;
+}
+
+export function isFollowing(follower: RunnerId, followee: RunnerId): SQL {
+  return sql`exists (
+    select from follows _f
+    where _f.follower_id = ${follower} and _f.followee_id = ${followee} and _f.state = 'following'
+  )`;
+}
+
+/** The runner is neither nameless, suspended nor leaving, and no block stands between the two. */
+export function runnerVisible(viewer: RunnerId, users = 'users'): SQL {
+  return sql`(${table(users)}.present and ${notBlocked(viewer, sql`${table(users)}.id`)})`;
+}
+
+/** The runner may come up in name search, suggestions and other people's lists. */
+export function runnerListed(viewer: RunnerId, users = 'users'): SQL {
+  const runner = table(users);
+  return sql`(${runner}.listed and ${runner}.follow_policy is not null and ${runnerVisible(viewer, users)})`;
+}
+
+/** `users` is the run's owner. Owners see their own runs, also those that a moderator hid. */
+export function runVisible(viewer: RunnerId, runs = 'runs', users = 'users'): SQL {
+  const run = table(runs);
+  return sql`(${runnerVisible(viewer, users)} and (
+    ${run}.user_id = ${viewer}
+    or not ${run}.hidden and (
+      ${run}.visibility = 'public'
+      or ${run}.visibility = 'followers' and ${isFollowing(viewer, sql`${run}.user_id`)}
+    )
+  ))`;
+}
+
+/** The run adds to its station's totals and leaderboard. `users` is its owner. */
+export function runCounted(runs = 'runs', users = 'users'): SQL {
+  return sql`(${table(runs)}.credited_m > 0 and not ${table(runs)}.hidden and ${table(users)}.present)`;
+}
+
+/** `users` is the comment's author. Its run must be visible too. */
+export function commentVisible(viewer: RunnerId, comments = 'comments', users = 'users'): SQL {
+  return sql`(not ${table(comments)}.hidden and ${runnerVisible(viewer, users)})`;
+}

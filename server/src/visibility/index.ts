@@ -1,0 +1,3 @@
+export * from './conditions';
+export * from './presence';
+export * from './runnerJson';
