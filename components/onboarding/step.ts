@@ -1,0 +1,5 @@
+export interface StepProps {
+  /** Null on the first step. */
+  onBack: (() => void) | null;
+  onDone: () => void;
+}

@@ -1,0 +1,5 @@
+import type { ContactsDevice } from '@/src/devices/contacts';
+
+export const contactControls = {};
+
+export const contacts: ContactsDevice = {};

@@ -1,0 +1,33 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Devices } from '@/src/devices';
+import { createSocketPush } from '@/src/devices/native/push';
+import { serverUrl } from '../serverUrl';
+import { apple } from './apple';
+import { clock } from './clock';
+import { contacts } from './contacts';
+import { files } from './files';
+import { location } from './location';
+import { map } from './map';
+import { picker } from './picker';
+import { share } from './share';
+import { browserStorage, foreground, online, openSystemSettings } from './system';
+
+export const previewDevices: Devices = {
+  serverUrl,
+  clock,
+  randomId: () => crypto.randomUUID(),
+  online,
+  foreground,
+  openSystemSettings,
+  keyValue: browserStorage('app.'),
+  secureStorage: browserStorage('keychain.'),
+  openDatabase: openDatabaseAsync,
+  files,
+  picker,
+  share,
+  apple,
+  location,
+  map,
+  contacts,
+  createPushGateway: createSocketPush,
+};

@@ -1,0 +1,3 @@
+import type { MapDevice } from '@/src/devices/map';
+
+export const map: MapDevice = { View: () => null };

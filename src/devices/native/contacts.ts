@@ -1,0 +1,3 @@
+import type { ContactsDevice } from '../contacts';
+
+export const contacts: ContactsDevice = {};

@@ -1,0 +1,39 @@
+import { systemClock } from '@lamppost/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Linking, Platform } from 'react-native';
+import type { Devices } from '..';
+import { apple } from './apple';
+import { contacts } from './contacts';
+import { files } from './files';
+import { observeForeground } from './foreground';
+import { location } from './location';
+import { map } from './map';
+import { observeConnection } from './online';
+import { picker } from './picker';
+import { createSocketPush } from './push';
+import { secureStorage } from './secureStorage';
+import { share } from './share';
+
+export function createPhoneDevices(serverUrl: string): Devices {
+  return {
+    serverUrl,
+    clock: systemClock,
+    randomId: randomUUID,
+    online: observeConnection(),
+    foreground: observeForeground(),
+    openSystemSettings: () => Linking.openSettings(),
+    keyValue: AsyncStorage,
+    secureStorage,
+    openDatabase: openDatabaseAsync,
+    files,
+    picker,
+    share,
+    apple: Platform.OS === 'ios' ? apple : null,
+    location,
+    map,
+    contacts,
+    createPushGateway: createSocketPush,
+  };
+}

@@ -1,0 +1,3 @@
+import type { MapDevice } from '../map';
+
+export const map: MapDevice = { View: () => null };

@@ -1,0 +1,23 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { LocationAccess } from '@/src/devices/location';
+import { useServices } from '@/src/hooks/useServices';
+
+const queryKey = ['locationAccess'];
+
+/** Read again whenever the app returns to the front, as it does from the system settings. */
+export function useLocationAccess(): {
+  access: LocationAccess | undefined;
+  request: () => Promise<LocationAccess>;
+} {
+  const { location } = useServices().devices;
+  const queryClient = useQueryClient();
+  const { data: access } = useQuery({ queryKey, queryFn: location.access, staleTime: 0 });
+
+  async function request(): Promise<LocationAccess> {
+    const answer = await location.requestAccess();
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, answer);
+    return answer;
+  }
+  return { access, request };
+}

@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/query-core';
+import type { Devices } from '@/src/devices';
+import type { PushGateway } from '@/src/devices/push';
+import { createBasics, type Basics } from './basics';
+import { createContactSync, type ContactSync } from './contacts/contactSync';
+import { onOpportunity } from './opportunities';
+import { createQueryCache } from './queryCache';
+import { createRealtime, type Realtime } from './realtime';
+import { createRunServices, type RunServices } from './runs';
+import { createStationCache, type StationCache } from './stations/stationCache';
+
+export interface Services extends Basics, RunServices {
+  queryClient: QueryClient;
+  realtime: Realtime;
+  push: PushGateway;
+  stationCache: StationCache;
+  contactSync: ContactSync;
+}
+
+/** Called once by an entry, outside React, since a headless start has no React tree. */
+export function startServices(devices: Devices): Services {
+  const basics = createBasics(devices);
+  const { api, session, storage } = basics;
+  const queryClient = createQueryCache(devices, session, storage);
+  const realtime = createRealtime(devices, session, api);
+  const stationCache = createStationCache(basics);
+  const services: Services = {
+    ...basics,
+    ...createRunServices(basics, stationCache),
+    queryClient,
+    realtime,
+    push: devices.createPushGateway(realtime.onPush),
+    stationCache,
+    contactSync: createContactSync(basics),
+  };
+
+  // If it fails, the stored account stands until the next opportunity.
+  onOpportunity(devices, session, () => void api.refreshAccount().catch(() => undefined));
+  void session.restore();
+  return services;
+}

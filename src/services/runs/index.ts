@@ -1,0 +1,9 @@
+import type { Basics } from '../basics';
+import type { StationCache } from '../stations/stationCache';
+
+export type RunServices = object;
+
+export const createRunServices: (
+  basics: Basics,
+  stations: StationCache,
+) => RunServices = () => ({});
