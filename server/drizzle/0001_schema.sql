@@ -107,19 +107,42 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "run_details" (
+	"run_id" uuid PRIMARY KEY NOT NULL,
+	"elev_gain_m" integer,
+	"avg_cadence_spm" integer,
+	"avg_hr" integer,
+	"max_hr" integer,
+	"splits" json NOT NULL,
+	"charts" json NOT NULL,
+	"route_raw" text[] NOT NULL,
+	"route_matched" text[] NOT NULL,
+	"route_public" text[] NOT NULL,
+	"true_ends" text NOT NULL,
+	"track" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "runs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"station_id" uuid,
 	"week_key" text,
 	"credited_m" integer NOT NULL,
+	"uncounted" text,
 	"title" text NOT NULL,
 	"visibility" text NOT NULL,
 	"hidden" boolean DEFAULT false NOT NULL,
 	"started_at" timestamp(3) with time zone NOT NULL,
 	"ended_at" timestamp(3) with time zone NOT NULL,
 	"moving_time_s" integer NOT NULL,
-	"distance_m" integer NOT NULL
+	"distance_m" integer NOT NULL,
+	"sketch" text[] DEFAULT '{}' NOT NULL,
+	"masked_trim_m" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "leaderboard_entries" (
@@ -167,6 +190,8 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muter_id_users_id_fk" FOREIGN KEY ("muter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muted_id_users_id_fk" FOREIGN KEY ("muted_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_runs" ADD CONSTRAINT "deleted_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_details" ADD CONSTRAINT "run_details_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +208,7 @@ CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> 
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_state_created_at_index" ON "follows" USING btree ("followee_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "mutes_muted_id_index" ON "mutes" USING btree ("muted_id");--> statement-breakpoint
+CREATE INDEX "deleted_runs_user_id_index" ON "deleted_runs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "runs_station_id_week_key_user_id_index" ON "runs" USING btree ("station_id","week_key","user_id");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
