@@ -67,6 +67,12 @@ CREATE TABLE "comments" (
 	"hidden" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"run_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reaction_counts" (
 	"run_id" uuid PRIMARY KEY NOT NULL,
 	"cheer_count" integer DEFAULT 0 NOT NULL,
@@ -183,6 +189,8 @@ ALTER TABLE "cheers" ADD CONSTRAINT "cheers_run_id_runs_id_fk" FOREIGN KEY ("run
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_comments" ADD CONSTRAINT "deleted_comments_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_comments" ADD CONSTRAINT "deleted_comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reaction_counts" ADD CONSTRAINT "reaction_counts_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -205,6 +213,8 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deleted_comments_run_id_index" ON "deleted_comments" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "deleted_comments_user_id_index" ON "deleted_comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_state_created_at_index" ON "follows" USING btree ("followee_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "mutes_muted_id_index" ON "mutes" USING btree ("muted_id");--> statement-breakpoint

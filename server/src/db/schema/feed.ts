@@ -30,6 +30,20 @@ export const comments = pgTable(
   (table) => [index().on(table.runId, table.createdAt, table.id), index().on(table.userId)],
 );
 
+/** Remembers the ids alone, so that a late retry cannot bring a comment back. */
+export const deletedComments = pgTable(
+  'deleted_comments',
+  {
+    id: uuid().primaryKey(),
+    runId: uuid()
+      .notNull()
+      .references(() => runs.id, { onDelete: 'cascade' }),
+    userId: userRef(),
+  },
+  (table) => [index().on(table.runId), index().on(table.userId)],
+);
+
+/** A run has a row from its first cheer or comment on. */
 export const reactionCounts = pgTable('reaction_counts', {
   runId: uuid()
     .primaryKey()
