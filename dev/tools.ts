@@ -33,11 +33,15 @@ export function startTool(
       env: { ...process.env, ...OFFLINE, ...env },
     },
   );
+  const stop = (): void => void child.kill();
+  process.on('exit', stop);
+
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk: Buffer) => (output += chunk.toString()));
   }
   const finished = once(child, 'close').then(([code]) => {
+    process.off('exit', stop);
     if (code !== 0) throw new Error(`${name} ${args.join(' ')} failed:\n${output}`);
     return output;
   });

@@ -1,14 +1,11 @@
-import { registerDevMenuItems } from 'expo-dev-client';
+import { DevSettings } from 'react-native';
 import type { Services } from '@/src/services';
 import { TEST_LOGINS } from '../demo/people';
 import { newcomerEmail, signInAs } from '../testLogin';
 
 export function addLoginsToDevMenu(services: Services): void {
-  void registerDevMenuItems([
-    ...TEST_LOGINS.map(({ name, email }) => ({
-      name: `Sign in as ${name}`,
-      callback: () => void signInAs(services, email),
-    })),
-    { name: 'Sign in as a new runner', callback: () => void signInAs(services, newcomerEmail()) },
-  ]);
+  for (const { name, email } of TEST_LOGINS) {
+    DevSettings.addMenuItem(`Sign in as ${name}`, () => signInAs(services, email));
+  }
+  DevSettings.addMenuItem('Sign in as a new runner', () => signInAs(services, newcomerEmail()));
 }

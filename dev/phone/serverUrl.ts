@@ -1,7 +1,5 @@
-import Constants from 'expo-constants';
 import { DEV_SERVER_PORT } from '../protocol';
 
-const bundlerHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-
-/** The dev server runs on the computer that serves the bundle. */
-export const serverUrl = `http://${bundlerHost}:${DEV_SERVER_PORT}`;
+export const serverUrl = String(
+  process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? `http://localhost:${DEV_SERVER_PORT}`,
+);
