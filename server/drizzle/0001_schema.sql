@@ -158,6 +158,8 @@ CREATE TABLE "leaderboard_entries" (
 	"distance_m" integer NOT NULL,
 	"run_count" integer NOT NULL,
 	"reached_at" timestamp(3) with time zone NOT NULL,
+	"most_open" text NOT NULL,
+	"least_open" text NOT NULL,
 	CONSTRAINT "leaderboard_entries_station_id_week_key_user_id_pk" PRIMARY KEY("station_id","week_key","user_id")
 );
 --> statement-breakpoint
@@ -222,5 +224,6 @@ CREATE INDEX "deleted_runs_user_id_index" ON "deleted_runs" USING btree ("user_i
 CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "runs_station_id_week_key_user_id_index" ON "runs" USING btree ("station_id","week_key","user_id");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "leaderboard_entries_ranking_index" ON "leaderboard_entries" USING btree ("station_id","week_key","distance_m" DESC NULLS FIRST,"reached_at","user_id");--> statement-breakpoint
 CREATE INDEX "stations_lat_lon_index" ON "stations" USING btree ("lat","lon");--> statement-breakpoint
 CREATE INDEX "stations_founder_id_created_at_index" ON "stations" USING btree ("founder_id","created_at");

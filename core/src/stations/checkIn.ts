@@ -1,6 +1,7 @@
 import { metersBetween, type LatLon } from '../geo';
 
 export const CHECK_IN_RADIUS_M = 100;
+export const NEARBY_RADIUS_M = 5000;
 
 export interface Nearest<Place> {
   place: Place;

@@ -1,1 +1,3 @@
 export * from './checkIn';
+export * from './founding';
+export * from './wait';

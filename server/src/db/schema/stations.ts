@@ -1,3 +1,4 @@
+import { VISIBILITIES } from '@lamppost/core';
 import {
   bigint,
   doublePrecision,
@@ -55,9 +56,20 @@ export const leaderboardEntries = pgTable(
     runCount: integer().notNull(),
     /** The end of the run that reached the distance, which settles ties. */
     reachedAt: instant().notNull(),
+    /** Whoever may see the most open of the counted runs is shown the runner's name. */
+    mostOpen: text({ enum: VISIBILITIES }).notNull(),
+    /** Whoever may see the least open one is shown the number of runs too. */
+    leastOpen: text({ enum: VISIBILITIES }).notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.stationId, table.weekKey, table.userId] }),
     index().on(table.userId),
+    index('leaderboard_entries_ranking_index').on(
+      table.stationId,
+      table.weekKey,
+      table.distanceM.desc().nullsFirst(),
+      table.reachedAt,
+      table.userId,
+    ),
   ],
 );
