@@ -1,0 +1,41 @@
+import type { Metadata } from 'next';
+import type { ReactNode } from 'react';
+import { OperatorAddress } from '../../../components/site/OperatorAddress';
+import { PrivacyCard } from '../../../components/site/PrivacyCard';
+import { PRIVACY_TOPICS } from '../../../src/privacyTopics';
+
+export const metadata: Metadata = { title: 'Privacy' };
+
+export default function PrivacyPage(): ReactNode {
+  return (
+    <article className="mx-auto grid max-w-3xl gap-4 pt-6">
+      <h1 className="heading text-4xl sm:text-5xl">Privacy</h1>
+      <p className="mb-4 text-lg text-muted">
+        Lamppost shows no ads, has no analytics and sells nothing about you. This is what it stores,
+        who sees it and for how long. With any question about your data, write to{' '}
+        <OperatorAddress />.
+      </p>
+
+      {PRIVACY_TOPICS.map((topic) => (
+        <PrivacyCard key={topic.title} {...topic} />
+      ))}
+
+      <h2 className="heading mt-6 text-2xl">Taking your data, and leaving</h2>
+      <p>
+        In the app’s Settings you can download all your data, with a GPX file for each run, and
+        delete your account, either now or in 14 days. You vanish for other runners at once. Until
+        the date, you can sign in and keep your account.
+      </p>
+      <p>
+        Then we erase all of the above, count the leaderboards again without you, and forget your
+        address after one last e-mail. Within 30 days of your request it is gone from our backups
+        too.
+      </p>
+      <p>
+        What stays names nobody: the stations that you founded, the reports that you made, a receipt
+        with dates and counts, and keyed hashes that let your other phones wipe themselves and keep
+        a restored backup from bringing you back.
+      </p>
+    </article>
+  );
+}
