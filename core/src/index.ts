@@ -6,6 +6,7 @@ export * from './api/deletion';
 export * from './api/errors';
 export * from './api/feed';
 export * from './api/following';
+export * from './api/links';
 export * from './api/maps';
 export * from './api/media';
 export * from './api/moderation';

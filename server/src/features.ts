@@ -4,6 +4,7 @@ import { deletionFeature } from './deletion/feature';
 import { feedFeature } from './feed/feature';
 import { contactsFeature } from './friends/contacts/feature';
 import { followingFeature } from './friends/following/feature';
+import { linksFeature } from './links/feature';
 import { mapsFeature } from './maps/feature';
 import { mediaFeature } from './media/feature';
 import { moderationFeature } from './moderation/feature';
@@ -26,5 +27,6 @@ export const features: Record<string, Feature> = {
   cards: cardsFeature,
   moderation: moderationFeature,
   deletion: deletionFeature,
+  links: linksFeature,
   operations: operationsFeature,
 };
