@@ -34,7 +34,7 @@ CREATE TABLE "users" (
 	"email_sealed" "bytea",
 	"email_is_relay" boolean DEFAULT false NOT NULL,
 	"display_name" text,
-	"search_name" text,
+	"search_name" "tsvector",
 	"avatar_id" uuid,
 	"privacy_trim_m" integer DEFAULT 200 NOT NULL,
 	"mask_seed" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -86,6 +86,18 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "follow_counts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"follower_count" integer NOT NULL,
+	"following_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follow_quotas" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"follower_id" uuid NOT NULL,
 	"followee_id" uuid NOT NULL,
@@ -99,6 +111,24 @@ CREATE TABLE "mutes" (
 	"muted_id" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "mutes_muter_id_muted_id_pk" PRIMARY KEY("muter_id","muted_id")
+);
+--> statement-breakpoint
+CREATE TABLE "inboxes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"read_through" timestamp(3) with time zone,
+	"switched_off" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"run_id" uuid,
+	"comment_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "notifications_user_id_created_at_id_pk" PRIMARY KEY("user_id","created_at","id"),
+	CONSTRAINT "notifications_once" UNIQUE NULLS NOT DISTINCT("actor_id","user_id","kind","run_id","comment_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -196,10 +226,17 @@ ALTER TABLE "deleted_comments" ADD CONSTRAINT "deleted_comments_user_id_users_id
 ALTER TABLE "reaction_counts" ADD CONSTRAINT "reaction_counts_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_counts" ADD CONSTRAINT "follow_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_quotas" ADD CONSTRAINT "follow_quotas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muter_id_users_id_fk" FOREIGN KEY ("muter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutes" ADD CONSTRAINT "mutes_muted_id_users_id_fk" FOREIGN KEY ("muted_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inboxes" ADD CONSTRAINT "inboxes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_runs" ADD CONSTRAINT "deleted_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_details" ADD CONSTRAINT "run_details_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -212,14 +249,18 @@ CREATE INDEX "apple_ids_user_id_index" ON "apple_ids" USING btree ("user_id");--
 CREATE INDEX "codes_user_id_index" ON "codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_comments_run_id_index" ON "deleted_comments" USING btree ("run_id");--> statement-breakpoint
 CREATE INDEX "deleted_comments_user_id_index" ON "deleted_comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
-CREATE INDEX "follows_followee_id_state_created_at_index" ON "follows" USING btree ("followee_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_state_created_at_follower_id_index" ON "follows" USING btree ("followee_id","state","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_state_created_at_followee_id_index" ON "follows" USING btree ("follower_id","state","created_at","followee_id");--> statement-breakpoint
 CREATE INDEX "mutes_muted_id_index" ON "mutes" USING btree ("muted_id");--> statement-breakpoint
+CREATE INDEX "notifications_run_id_index" ON "notifications" USING btree ("run_id") WHERE run_id is not null;--> statement-breakpoint
+CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id") WHERE comment_id is not null;--> statement-breakpoint
 CREATE INDEX "deleted_runs_user_id_index" ON "deleted_runs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "runs_station_id_week_key_user_id_index" ON "runs" USING btree ("station_id","week_key","user_id");--> statement-breakpoint

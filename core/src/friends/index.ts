@@ -1,1 +1,3 @@
+export * from './notificationMessage';
+export * from './searchKeys';
 export * from './searchText';

@@ -21,6 +21,16 @@ export function isFollowing(follower: RunnerId, followee: RunnerId): SQL {
   )`;
 }
 
+/** Selects, as `id`, the runners whom this one follows. */
+export function followeesOf(follower: RunnerId): SQL {
+  return sql`select _f.followee_id as id from follows _f
+    where _f.follower_id = ${follower} and _f.state = 'following'`;
+}
+
+export function hasMuted(muter: RunnerId, muted: RunnerId): SQL {
+  return sql`exists (select from mutes _m where _m.muter_id = ${muter} and _m.muted_id = ${muted})`;
+}
+
 /** The runner is neither nameless, suspended nor leaving, and no block stands between the two. */
 export function runnerVisible(viewer: RunnerId, users = 'users'): SQL {
   return sql`(${table(users)}.present and ${notBlocked(viewer, sql`${table(users)}.id`)})`;
@@ -30,6 +40,13 @@ export function runnerVisible(viewer: RunnerId, users = 'users'): SQL {
 export function runnerListed(viewer: RunnerId, users = 'users'): SQL {
   const runner = table(users);
   return sql`(${runner}.listed and ${runner}.follow_policy is not null and ${runnerVisible(viewer, users)})`;
+}
+
+/** A runner who approves their followers shows their follower and following lists only to them. */
+export function listsVisible(viewer: RunnerId, users = 'users'): SQL {
+  const runner = table(users);
+  return sql`(${runner}.id = ${viewer} or ${runner}.follow_policy is not distinct from 'anyone'
+    or ${isFollowing(viewer, sql`${runner}.id`)})`;
 }
 
 /** `users` is the run's owner. Owners see their own runs, also those that a moderator hid. */

@@ -2,6 +2,7 @@ import { FOLLOW_POLICIES, PRIVACY_TRIM_M } from '@lamppost/core';
 import { sql, type NotNull } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   index,
   integer,
   pgTable,
@@ -11,32 +12,40 @@ import {
 } from 'drizzle-orm/pg-core';
 import { bytes, instant } from './columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  emailHash: bytes().unique('users_email_hash_unique'),
-  emailSealed: bytes(),
-  emailIsRelay: boolean().notNull().default(false),
-  displayName: text(),
-  searchName: text(),
-  avatarId: uuid().unique('users_avatar_id_unique'),
-  privacyTrimM: integer().notNull().default(PRIVACY_TRIM_M.default),
-  /** Fixes the secret offset of this runner's hidden zones. It never leaves the server. */
-  maskSeed: uuid().notNull().defaultRandom(),
-  autoPause: boolean().notNull().default(true),
-  followPolicy: text({ enum: FOLLOW_POLICIES }),
-  listed: boolean().notNull().default(true),
-  isModerator: boolean().notNull().default(false),
-  createdAt: instant().notNull(),
-  onboardedAt: instant(),
-  suspendedAt: instant(),
-  deletionRequestedAt: instant(),
-  /** Whether the runner exists for other people. */
-  present: boolean()
-    .notNull()
-    .generatedAlwaysAs(
-      sql`display_name is not null and suspended_at is null and deletion_requested_at is null`,
-    ),
-});
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    emailHash: bytes().unique('users_email_hash_unique'),
+    emailSealed: bytes(),
+    emailIsRelay: boolean().notNull().default(false),
+    displayName: text(),
+    /** `searchKeysOf` the display name. */
+    searchName: tsvector(),
+    avatarId: uuid().unique('users_avatar_id_unique'),
+    privacyTrimM: integer().notNull().default(PRIVACY_TRIM_M.default),
+    /** Fixes the secret offset of this runner's hidden zones. It never leaves the server. */
+    maskSeed: uuid().notNull().defaultRandom(),
+    autoPause: boolean().notNull().default(true),
+    followPolicy: text({ enum: FOLLOW_POLICIES }),
+    listed: boolean().notNull().default(true),
+    isModerator: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+    onboardedAt: instant(),
+    suspendedAt: instant(),
+    deletionRequestedAt: instant(),
+    /** Whether the runner exists for other people. */
+    present: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`display_name is not null and suspended_at is null and deletion_requested_at is null`,
+      ),
+  },
+  // With fastupdate, every search would read through a list of recent changes.
+  (table) => [index().using('gin', table.searchName).with({ fastupdate: 'off' })],
+);
 
 /** A column for the runner that a row belongs to. The row cannot outlive them. */
 export const userRef = (): NotNull<PgUUIDBuilderInitial<''>> =>

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { userRef } from './accounts';
 import { instant } from './columns';
 
@@ -7,14 +7,30 @@ export const follows = pgTable(
   {
     followerId: userRef(),
     followeeId: userRef(),
-    state: text({ enum: ['requested', 'following'] }).notNull(),
+    /** A block fills both of a pair's rows with `barred`, which leaves a racing follow no room. */
+    state: text({ enum: ['requested', 'following', 'barred'] }).notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
-    index().on(table.followeeId, table.state, table.createdAt),
+    index().on(table.followeeId, table.state, table.createdAt, table.followerId),
+    index().on(table.followerId, table.state, table.createdAt, table.followeeId),
   ],
 );
+
+/** Counts the follows whose two runners are both present. */
+export const followCounts = pgTable('follow_counts', {
+  userId: userRef().primaryKey(),
+  followerCount: integer().notNull(),
+  followingCount: integer().notNull(),
+});
+
+/** The follows and requests that a runner has made in the day that began with the first of them. */
+export const followQuotas = pgTable('follow_quotas', {
+  userId: userRef().primaryKey(),
+  used: integer().notNull(),
+  resetsAt: instant().notNull(),
+});
 
 export const blocks = pgTable(
   'blocks',

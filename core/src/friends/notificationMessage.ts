@@ -1,0 +1,29 @@
+import type { Runner } from '../api/common';
+import type { PushMessage } from '../api/events';
+import type { NotificationKind } from '../api/notifications';
+
+export interface NotificationSubject {
+  kind: NotificationKind;
+  actor: Runner | null;
+  runId: string | null;
+}
+
+const WORDING: Record<NotificationKind, string> = {
+  follow: 'started following you',
+  request: 'asked to follow you',
+  approval: 'approved your request',
+  cheer: 'cheered your run',
+  comment: 'commented on your run',
+  identifierTaken:
+    'Another account verified a number or e-mail address that you had added, so it no longer finds you.',
+  numberExpiring: 'Confirm your phone number again, so that friends can still find you by it.',
+};
+
+/** What a notification says and opens, in the inbox and as a push. */
+export function notificationMessage({ kind, actor, runId }: NotificationSubject): PushMessage {
+  if (!actor) return { text: WORDING[kind], path: '/settings' };
+  return {
+    text: `${actor.displayName} ${WORDING[kind]}`,
+    path: runId === null ? `/runners/${actor.id}` : `/runs/${runId}`,
+  };
+}

@@ -1,0 +1,70 @@
+import { characterCount } from '../text';
+import { foldForSearch } from './searchText';
+
+// Names and queries reach PostgreSQL as finished tsvector and tsquery literals. Its own parser,
+// like pg_trgm, goes by the database's locale, and may not know a script's letters.
+
+const PUNCTUATION = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,:;!?'"`@/·・]/gu;
+/** Any other sign, such as % or an emoji, is a word by itself. */
+const WORD = /[\p{L}\p{M}\p{N}]+|\S/gu;
+const UNSPACED_SCRIPT =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu;
+
+const MIN_LETTERS_FOR_TYPO = 4;
+const MIN_LETTERS_FOR_TYPO_IN_PREFIX = 6;
+
+const wordsOf = (folded: string): string[] => folded.replace(PUNCTUATION, ' ').match(WORD) ?? [];
+
+const wordKey = (word: string): string => `'${word.replace(/['\\]/g, '$&$&')}'`;
+const prefixKey = (word: string): string => `${wordKey(word)}:*`;
+const typoKey = (word: string): string => wordKey(`?${word}`);
+
+/** Two words that are one typo apart meet once a letter is dropped from either or both. */
+function withOneLetterDropped(word: string): string[] {
+  const letters = Array.from(word);
+  if (letters.length < MIN_LETTERS_FOR_TYPO) return [];
+  return [...new Set(letters.map((_, at) => letters.filter((_, other) => other !== at).join('')))];
+}
+
+/** Where a script has no spaces, a word may begin at any letter. */
+function innerWordsOf(word: string): string[] {
+  return Array.from(word.matchAll(UNSPACED_SCRIPT), ({ index }) => word.slice(index));
+}
+
+/** The tsvector by which a name is found. */
+export function searchKeysOf(name: string): string {
+  const folded = foldForSearch(name);
+  const words = wordsOf(folded);
+  const unpunctuated = folded.split(' ').map((part) => wordsOf(part).join(''));
+  const keys = [
+    ...[...words, ...unpunctuated, ...words.flatMap(innerWordsOf)].filter(Boolean).map(wordKey),
+    ...words.flatMap(withOneLetterDropped).map(typoKey),
+  ];
+  return [...new Set(keys)].join(' ');
+}
+
+function nearKeysOf(word: string): string {
+  const shortened = withOneLetterDropped(word);
+  const mayBeUnfinished = characterCount(word) >= MIN_LETTERS_FOR_TYPO_IN_PREFIX;
+  const keys = [
+    prefixKey(word),
+    ...shortened.map(mayBeUnfinished ? prefixKey : wordKey),
+    ...[word, ...shortened].map(typoKey),
+  ];
+  return `(${keys.join(' | ')})`;
+}
+
+/** Three tsqueries. Each matches all that the one before it does, and more. */
+export interface NameQueries {
+  whole: string;
+  begun: string;
+  near: string;
+}
+
+/** Null if nothing was typed that a name could hold. */
+export function nameQueriesOf(typed: string): NameQueries | null {
+  const words = [...new Set(wordsOf(foldForSearch(typed)))];
+  if (words.length === 0) return null;
+  const everyWord = (keyOf: (word: string) => string): string => words.map(keyOf).join(' & ');
+  return { whole: everyWord(wordKey), begun: everyWord(prefixKey), near: everyWord(nearKeysOf) };
+}
