@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { typedText } from '../text';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, runnerSchema } from './common';
 import { defineRoute } from './route';
+import { runViewSchema } from './runs';
 
 export const MAX_COMMENT_CHARACTERS = 500;
 
@@ -20,10 +21,18 @@ const commentSchema = z.object({
 });
 export type RunComment = z.infer<typeof commentSchema>;
 
-const cheersSchema = z.object({ cheered: z.boolean(), cheerCount: z.int() });
+const cheersSchema = runViewSchema.pick({ cheered: true, cheerCount: true });
 export type Cheers = z.infer<typeof cheersSchema>;
 
 export const feedApi = {
+  feed: defineRoute({
+    method: 'GET',
+    path: '/feed',
+    summary: 'One’s own runs and those of the runners one follows, newest first.',
+    access: 'runner',
+    query: pageQuery,
+    response: pageOf(runViewSchema),
+  }),
   cheer: defineRoute({
     method: 'POST',
     path: '/runs/:id/cheer',
