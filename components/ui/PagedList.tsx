@@ -16,7 +16,10 @@ interface PagedListProps<Item> {
   layout?: 'rows' | 'cards';
   header?: ReactNode;
   empty: ReactNode;
+  onVisibleItems?: (items: Item[]) => void;
 }
+
+const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
 
 /** A list with paging, pull to refresh and all its states. Put it in a `Screen` that is `fixed`. */
 export function PagedList<Item>({
@@ -26,6 +29,7 @@ export function PagedList<Item>({
   layout = 'rows',
   header,
   empty,
+  onVisibleItems,
 }: PagedListProps<Item>): ReactNode {
   const [isPulled, setPulled] = useState(false);
   const pages = shownData(query)?.pages;
@@ -66,6 +70,11 @@ export function PagedList<Item>({
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
           void query.fetchNextPage();
       }}
+      viewabilityConfig={MOSTLY_IN_VIEW}
+      onViewableItemsChanged={
+        onVisibleItems &&
+        (({ viewableItems }) => onVisibleItems(viewableItems.map(({ item }) => item)))
+      }
       refreshing={isPulled}
       onRefresh={() => {
         setPulled(true);

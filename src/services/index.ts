@@ -8,12 +8,14 @@ import { createQueryCache } from './queryCache';
 import { createRealtime, type Realtime } from './realtime';
 import { createRunServices, type RunServices } from './runs';
 import { createStationCache, type StationCache } from './stations/stationCache';
+import { createStationWatch, type WatchStations } from './stations/stationWatch';
 
 export interface Services extends Basics, RunServices {
   queryClient: QueryClient;
   realtime: Realtime;
   push: PushGateway;
   stationCache: StationCache;
+  watchStations: WatchStations;
   contactSync: ContactSync;
 }
 
@@ -31,6 +33,7 @@ export function startServices(devices: Devices): Services {
     realtime,
     push: devices.createPushGateway(realtime.onPush),
     stationCache,
+    watchStations: createStationWatch(realtime),
     contactSync: createContactSync(basics),
   };
 

@@ -1,4 +1,4 @@
-import { foldForSearch, notFound, type Account } from '@lamppost/core';
+import { searchKeysOf, notFound, type Account } from '@lamppost/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { onlyRow, type Queryable } from '../db/database';
 import { users } from '../db/schema';
@@ -97,7 +97,7 @@ export async function updateUser(
   changes: UserChanges,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  const searchName = changes.displayName && foldForSearch(changes.displayName);
+  const searchName = changes.displayName && searchKeysOf(changes.displayName);
   await db
     .update(users)
     .set({ ...changes, searchName })
