@@ -1,7 +1,14 @@
+export * from './analysis';
+export { liveCadence } from './cadence';
 export * from './eligibility';
 export { paceOf, type RunCharts, type RunFigures, type Split } from './figures';
+export * from './mask';
+export * from './meter';
+export { isAccurate } from './motion';
+export { metersFromWay } from './plane';
 export * from './privacy';
 export * from './route';
+export { pairsOf } from './sorted';
 export { MAX_TRACK_POINTS } from './storedTrack';
 export type * from './track';
 export { decodeTrack, encodeTrack } from './trackBlob';
