@@ -7,7 +7,7 @@ export interface Climb {
   window: readonly number[];
   /** Their median, once the window is full. */
   altitudeM: number | null;
-  /** The net rise since the start, without what changed during pauses. */
+  /** The net rise since the start, without what changed during manual pauses. */
   heightM: number;
   climbing: boolean;
   /** The height of the peak so far while climbing, and otherwise that of the valley. */

@@ -31,7 +31,9 @@ function linkTo(trail: TrailPoint | null, fix: TimedFix): Link {
   // A receiver that only ever reports twice a minute has not lost its signal.
   const usualS =
     trail.previous && trail.link !== 'break' ? secondsBetween(trail.previous.fix, trail.fix) : 0;
-  return secondsBetween(trail.fix, fix) > Math.max(GPS_LOST_AFTER_S, 2 * usualS) ? 'bridge' : 'step';
+  return secondsBetween(trail.fix, fix) > Math.max(GPS_LOST_AFTER_S, 2 * usualS)
+    ? 'bridge'
+    : 'step';
 }
 
 /** Takes the next accurate, unpaused fix in order of time, at a cost that no run's length changes. */

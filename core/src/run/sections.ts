@@ -33,7 +33,9 @@ function markAt(course: Course, distanceM: number): Mark {
   const [before, after] = [points[index - 1], points[index]];
   if (!before || !after) return { distanceM, movingS: 0, measuredS: 0, heightM: 0, index: 0 };
 
-  const share = isFinish ? 1 : (distanceM - before.distanceM) / (after.distanceM - before.distanceM);
+  const share = isFinish
+    ? 1
+    : (distanceM - before.distanceM) / (after.distanceM - before.distanceM);
   const between = (from: number, to: number): number => from + (to - from) * share;
   return {
     distanceM,

@@ -37,6 +37,7 @@ export function extend(
   const { distanceM = 0, movingS = 0, measuredS = 0, climb = NO_CLIMB } = previous ?? {};
   const seconds = stopped ? 0 : fix.clockS - (previous?.fix.clockS ?? 0);
   const measured = previous !== null && link !== 'break' && !stopped;
+  const climbed = link === 'break' ? interrupted(climb) : climb;
   return {
     previous,
     fix,
@@ -45,7 +46,8 @@ export function extend(
     distanceM: distanceM + (measured ? metersBetween(previous.fix, fix) : 0),
     movingS: movingS + seconds,
     measuredS: measuredS + (measured ? seconds : 0),
-    climb: withAltitude(measured ? climb : interrupted(climb), fix.altM),
+    // Steep stairs look like a stop from above, so a stop keeps its net rise and loses its noise.
+    climb: stopped ? climbed : withAltitude(climbed, fix.altM),
   };
 }
 
