@@ -1,3 +1,94 @@
-import type { MapDevice } from '@/src/devices/map';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@lamppost/core';
+import { Map as MapLibre } from 'maplibre-gl';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { MapCamera, MapDevice, MapViewProps } from '@/src/devices/map';
+import { cameraBounds } from '@/src/devices/mapDrawing';
+import { PreviewMarker } from './mapMarker';
+import { styleOf } from './mapStyle';
+import { tileStore } from './mapTileStore';
 
-export const map: MapDevice = { View: () => null };
+/** Screenshots wait until no element has this attribute. */
+const DRAWING = 'data-drawing';
+
+function openMap(container: HTMLElement, interactive: boolean): MapLibre {
+  const map = new MapLibre({
+    container,
+    interactive,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    fadeDuration: 0,
+    validateStyle: false,
+    minZoom: MIN_TILE_ZOOM,
+    maxZoom: MAX_TILE_ZOOM,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  container.toggleAttribute(DRAWING, true);
+  for (const change of ['dataloading', 'movestart'])
+    map.on(change, () => container.toggleAttribute(DRAWING, true));
+  map.on('idle', () => container.toggleAttribute(DRAWING, false));
+  return map;
+}
+
+/** Holds the camera's view through changes of size, until the runner moves the map. */
+function useCamera(map: MapLibre | null, camera: MapCamera, bottomInset: number): void {
+  const abandoned = useRef<MapCamera>(null);
+
+  useEffect(() => {
+    if (!map) return;
+    const fit = (): void => {
+      if (camera === abandoned.current || map.getContainer().clientHeight <= bottomInset) return;
+      const { west, south, east, north } = cameraBounds(camera);
+      map.fitBounds([west, south, east, north], {
+        animate: false,
+        padding: { bottom: bottomInset },
+      });
+    };
+    const subscriptions = [
+      map.on('resize', fit),
+      map.on('movestart', ({ originalEvent }) => {
+        if (originalEvent) abandoned.current = camera;
+      }),
+    ];
+    fit();
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [map, camera, bottomInset]);
+}
+
+function PreviewMap({
+  camera,
+  tiles,
+  markers = [],
+  lines,
+  interactive = true,
+  bottomInset = 0,
+}: MapViewProps): ReactNode {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre | null>(null);
+
+  useEffect(() => {
+    if (!container.current) return;
+    const opened = openMap(container.current, interactive);
+    setMap(opened);
+    return () => opened.remove();
+  }, [interactive]);
+
+  useCamera(map, camera, bottomInset);
+
+  useEffect(() => {
+    if (tiles !== undefined) map?.setStyle(styleOf(tiles, lines));
+  }, [map, tiles, lines]);
+
+  return (
+    <div ref={container} style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
+      {map &&
+        markers.map((marker, index) => (
+          <PreviewMarker key={marker.id} map={map} marker={marker} zIndex={index} />
+        ))}
+    </div>
+  );
+}
+
+export const map: MapDevice = { View: PreviewMap, tileStore };

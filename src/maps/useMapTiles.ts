@@ -1,0 +1,20 @@
+import type { ColorScheme } from '@lamppost/core';
+import { useMemo } from 'react';
+import type { MapViewProps } from '@/src/devices/map';
+import { useOnline } from '@/src/hooks/useOnline';
+import { useServices } from '@/src/hooks/useServices';
+import { tileFolder, tileUrl } from '@/src/services/maps/tilePaths';
+import { useMapArea } from './useMapArea';
+
+export function useMapTiles(scheme: ColorScheme): MapViewProps['tiles'] {
+  const { serverUrl } = useServices().devices;
+  const { data, isError } = useMapArea();
+  const edition = data?.edition;
+  const offline = !useOnline();
+
+  return useMemo(() => {
+    if (edition === undefined) return isError ? null : undefined;
+    const folder = tileFolder({ edition, scheme });
+    return { url: tileUrl(serverUrl, folder), folder, offline };
+  }, [edition, isError, offline, scheme, serverUrl]);
+}
