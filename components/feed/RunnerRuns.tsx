@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
+import { PendingRuns } from '@/components/recording/PendingRuns';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { shownData } from '@/components/ui/QueryStates';
 import { Text } from '@/components/ui/Text';
 import { useRunnerRuns } from '@/src/feed/useRunnerRuns';
+import { usePendingRuns } from '@/src/runs/usePendingRuns';
 import { useAccount } from '@/src/store/accountStore';
 import { RunList } from './RunList';
 import { WeeklyTotals } from './WeeklyTotals';
 
-function NoRuns({ runnerId }: { runnerId: string }): ReactNode {
-  return useAccount().id === runnerId ? (
+function NoRuns({ isOwn }: { isOwn: boolean }): ReactNode {
+  return isOwn ? (
     <Notice
       icon={Footprints}
       title="No runs yet"
@@ -37,11 +39,13 @@ export function RunnerRuns({
   header: ReactNode;
 }): ReactNode {
   const { runs, weeks } = useRunnerRuns(runnerId);
+  const isOwn = useAccount().id === runnerId;
+  const hasPending = usePendingRuns().length > 0 && isOwn;
   const hasRuns = shownData(runs)?.pages.some((page) => page.items.length > 0);
   return (
     <RunList
       query={runs}
-      empty={<NoRuns runnerId={runnerId} />}
+      empty={!hasPending && <NoRuns isOwn={isOwn} />}
       header={
         <>
           {header}
@@ -51,6 +55,7 @@ export function RunnerRuns({
               Runs
             </Text>
           )}
+          {hasPending && <PendingRuns />}
         </>
       }
     />

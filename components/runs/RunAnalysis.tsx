@@ -30,10 +30,12 @@ interface RunAnalysisProps {
   route: RouteSegments;
   /** Stands under the map, or in its place when there is no route. */
   routeNote?: string;
+  /** Stands between the totals and the splits. */
+  children?: ReactNode;
 }
 
 /** A run's map, totals, splits and charts, for its summary and its detail alike. */
-export function RunAnalysis({ run, route, routeNote }: RunAnalysisProps): ReactNode {
+export function RunAnalysis({ run, route, routeNote, children }: RunAnalysisProps): ReactNode {
   return (
     <Column gap="lg">
       {(route.length > 0 || routeNote) && (
@@ -47,6 +49,7 @@ export function RunAnalysis({ run, route, routeNote }: RunAnalysisProps): ReactN
         </Column>
       )}
       <RunTotals run={run} />
+      {children}
       <Splits splits={run.splits} />
       {CHARTS.map((kind) => (
         <Chart

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Comments } from '@/components/feed/Comments';
+import { ReactionBar } from '@/components/feed/ReactionBar';
+import { RunMenuButton } from '@/components/feed/RunMenuButton';
+import { RunStory } from '@/components/feed/RunStory';
+import { Loaded, shownData } from '@/components/ui/QueryStates';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { useRun } from '@/src/feed/useRun';
+import { useStickToEnd } from '@/src/feed/useStickToEnd';
+import { space } from '@/src/theme';
+
+export default function RunScreen(): ReactNode {
+  const { id, show } = useLocalSearchParams<{ id: string; show?: 'comments' }>();
+  const query = useRun(id);
+  const run = shownData(query);
+  const { scrollProps, stick, release } = useStickToEnd(show === 'comments');
+
+  return (
+    <Screen
+      fixed
+      title="Run"
+      actions={run && <RunMenuButton run={run} onDeleted={goBack} />}
+      footer={run && <ReactionBar run={run} onSent={stick} />}
+    >
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...scrollProps}
+      >
+        <Loaded query={query}>
+          {(loaded) => (
+            <>
+              <RunStory run={loaded} />
+              <Comments run={loaded} onEarlier={release} />
+            </>
+          )}
+        </Loaded>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+});
