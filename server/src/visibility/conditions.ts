@@ -36,10 +36,14 @@ export function runnerVisible(viewer: RunnerId, users = 'users'): SQL {
   return sql`(${table(users)}.present and ${notBlocked(viewer, sql`${table(users)}.id`)})`;
 }
 
+/** The runner has answered onboarding's privacy question, and has not switched listing off. */
+export function agreesToListing(users = 'users'): SQL {
+  return sql`(${table(users)}.listed and ${table(users)}.follow_policy is not null)`;
+}
+
 /** The runner may come up in name search, suggestions and other people's lists. */
 export function runnerListed(viewer: RunnerId, users = 'users'): SQL {
-  const runner = table(users);
-  return sql`(${runner}.listed and ${runner}.follow_policy is not null and ${runnerVisible(viewer, users)})`;
+  return sql`(${agreesToListing(users)} and ${runnerVisible(viewer, users)})`;
 }
 
 /** A runner who approves their followers shows their follower and following lists only to them. */

@@ -1,0 +1,69 @@
+import { nameQueriesOf, type IntroducedPerson, type NameQueries } from '@lamppost/core';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { statement } from '../../db/statement';
+import type { Context } from '../../platform/context';
+import { runnerListed } from '../../visibility';
+import { flattened, introducedColumns, type IntroducedRow } from './followedBy';
+
+const MOST_RESULTS = 20;
+
+const FIT = { whole: 0, begun: 1, near: 2 } satisfies Record<keyof NameQueries, number>;
+
+type Found = IntroducedRow & { fit: keyof NameQueries };
+
+// Behind a subquery, the planner cannot see the name, and so plans once instead of for each search.
+const matches = (query: Placeholder): SQL => sql`search_name @@ (select ${query}::tsquery)`;
+
+// `found` is planned as if read to its end, which takes the index, but read only up to the limit.
+const findByName = statement<{ viewerId: string } & NameQueries, Found>(
+  ({ viewerId, whole, begun, near }) => {
+    const columns = sql`id, display_name, avatar_id, follow_policy, listed, present`;
+    const strangers = sql`from users where id not in (select id from connected)`;
+    return sql`
+      with connected as materialized (
+        select ${columns}, search_name from users where id = any(array(
+          select followee_id from follows where follower_id = ${viewerId}
+          union all select follower_id from follows where followee_id = ${viewerId}
+        )) and (${matches(near)}) is true
+      ), found as materialized (
+        select ${columns},
+          case when ${matches(whole)} then 'whole' when ${matches(begun)} then 'begun' else 'near' end as fit
+        from connected
+        union all select ${columns}, 'whole' ${strangers} and ${matches(whole)}
+        union all select ${columns}, 'begun' ${strangers} and ${matches(begun)} and not ${matches(whole)}
+        union all select ${columns}, 'near' ${strangers} and ${matches(near)} and not ${matches(begun)}
+      )
+      select ${introducedColumns(viewerId)}, fit from found users
+      where id <> ${viewerId} and ${runnerListed(viewerId)} is true
+      limit ${sql.raw(String(MOST_RESULTS + 1))}`;
+  },
+);
+
+function distanceOf({ person, followedBy }: Found): number {
+  if (person.outgoing === 'following') return 0;
+  if (person.outgoing !== 'none' || person.incoming !== 'none') return 1;
+  return followedBy ? 2 : 3;
+}
+
+/** Names as typed come before guesses at a typo. Within each, closer runners come first. */
+function byRank(one: Found, other: Found): number {
+  return (
+    Number(one.fit === 'near') - Number(other.fit === 'near') ||
+    distanceOf(one) - distanceOf(other) ||
+    FIT[one.fit] - FIT[other.fit] ||
+    one.person.displayName.localeCompare(other.person.displayName)
+  );
+}
+
+export async function searchRunners(
+  ctx: Context,
+  viewerId: string,
+  typed: string,
+): Promise<{ items: IntroducedPerson[]; hasMore: boolean }> {
+  const queries = nameQueriesOf(typed);
+  const rows = queries ? await findByName(ctx.db, { viewerId, ...queries }) : [];
+  return {
+    items: rows.slice(0, MOST_RESULTS).sort(byRank).map(flattened),
+    hasMore: rows.length > MOST_RESULTS,
+  };
+}
