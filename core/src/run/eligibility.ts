@@ -15,7 +15,7 @@ export const UNCOUNTED_SENTENCES: Record<UncountedReason, string> = {
     'This run didn’t check in at a station. To count on a leaderboard, start within 100 m of one, with a good GPS signal.',
   future:
     'This run ended in the future, so it doesn’t count on a leaderboard. Check your phone’s date and time.',
-  overlap: 'Another run of yours already counts for the same time.',
+  overlap: 'This run overlaps another of yours that had already counted on a leaderboard.',
 };
 
 interface Effort extends Pick<RunFigures, 'distanceM' | 'movingTimeS'> {

@@ -1,1 +1,2 @@
-export {};
+export { maskStoredRoute } from './maskedRoutes';
+export { measureUpload } from './measuring';

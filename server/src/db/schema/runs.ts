@@ -45,8 +45,8 @@ export const runDetails = pgTable('run_details', {
   routeRaw: text().array().notNull(),
   routeMatched: text().array().notNull(),
   routePublic: text().array().notNull(),
-  /** The places that the mask hides, as one encoded polyline. */
-  trueEnds: text().notNull(),
+  /** The places that the mask hides, encoded like a route. */
+  trueEnds: text().array().notNull(),
   /** The gzip blob as it was uploaded. */
   track: bytes().notNull(),
 });

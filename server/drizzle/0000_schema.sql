@@ -159,7 +159,7 @@ CREATE TABLE "run_details" (
 	"route_raw" text[] NOT NULL,
 	"route_matched" text[] NOT NULL,
 	"route_public" text[] NOT NULL,
-	"true_ends" text NOT NULL,
+	"true_ends" text[] NOT NULL,
 	"track" "bytea" NOT NULL
 );
 --> statement-breakpoint
