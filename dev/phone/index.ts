@@ -1,4 +1,5 @@
 import { createPhoneDevices } from '@/src/devices/native';
+import { defineLocationTask } from '@/src/devices/native/locationTask';
 import { startServices } from '@/src/services';
 import { startApp } from '@/src/startApp';
 import { addLoginsToDevMenu } from './devMenu';
@@ -10,5 +11,6 @@ const services = startServices({
   createPushGateway: createNotifeePush,
 });
 
+defineLocationTask(services.recorder.receive);
 addLoginsToDevMenu(services);
 startApp(services);

@@ -1,31 +1,23 @@
 import { SECOND_MS, type LatLon } from '@lamppost/core';
 import type { LocationAccess, LocationDevice } from '@/src/devices/location';
-import { DEMO_HOME } from '../../demo/people';
-import { clock } from './clock';
-import { phoneState } from './phoneState';
+import { dash, runLoop } from './locationPlayback';
+import { gps, sense, type Signal } from './locationState';
+import { hereAndNow, startUpdates, stopUpdates } from './locationUpdates';
 import { inSystemSettings } from './system';
-
-interface Gps {
-  access: LocationAccess;
-  /** What the runner will answer the system's prompt. */
-  answer: LocationAccess;
-  position: LatLon;
-}
-
-const gps = phoneState<Gps>('gps', {
-  access: 'undetermined',
-  answer: 'granted',
-  position: DEMO_HOME,
-});
 
 export const gpsControls = {
   state: gps,
-  moveTo: (position: LatLon): void => gps.setState({ position }),
+  moveTo: ({ lat, lon }: LatLon): void => gps.setState({ position: { lat, lon } }),
   setAccess: (access: LocationAccess): void => inSystemSettings(() => gps.setState({ access })),
+  setSignal: (signal: Signal): void => gps.setState({ signal }),
+  dash,
+  runLoop,
 };
 
 export const location: LocationDevice = {
   access: () => Promise.resolve(gps.getState().access),
+  startUpdates,
+  stopUpdates,
 
   requestAccess() {
     const { access, answer } = gps.getState();
@@ -34,13 +26,7 @@ export const location: LocationDevice = {
   },
 
   watch(listener) {
-    function report(): void {
-      const { lat, lon } = gps.getState().position;
-      listener({
-        timestamp: clock.now(),
-        coords: { latitude: lat, longitude: lon, accuracy: 5, altitude: 0, altitudeAccuracy: -1 },
-      });
-    }
+    const report = (): void => sense(hereAndNow()).forEach((raw) => listener(raw));
     report();
     const timer = setInterval(report, SECOND_MS);
     const unsubscribe = gps.subscribe(report);

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import type { LocationAccess, LocationDevice } from '../location';
+import { startUpdates, stopUpdates } from './locationTask';
 import { toPermission } from './permission';
 
 async function toAccess(response: Location.LocationPermissionResponse): Promise<LocationAccess> {
@@ -12,6 +13,8 @@ async function toAccess(response: Location.LocationPermissionResponse): Promise<
 export const location: LocationDevice = {
   access: async () => toAccess(await Location.getForegroundPermissionsAsync()),
   requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
+  startUpdates,
+  stopUpdates,
 
   watch(listener) {
     const options = {

@@ -1,0 +1,51 @@
+import { ApiError, DAY_MS, messageOf, MINUTE_MS, SECOND_MS } from '@lamppost/core';
+
+export const SHORTEST_WAIT_MS = 2 * SECOND_MS;
+const LONGEST_WAIT_MS = 15 * MINUTE_MS;
+const PASSING_REFUSALS = [401, 408, 429];
+
+export interface Progress {
+  /**
+   * - `pending` is tried by itself, with growing waits.
+   * - `syncFailed` has failed for a day. It is tried on request, on resume and on reconnect.
+   * - `refused` is tried on request only.
+   */
+  status: 'pending' | 'syncFailed' | 'refused';
+  failures: number;
+  failingSince: number | null;
+  nextTryAt: number;
+  /** The last failure, as a sentence. */
+  reason: string | null;
+}
+
+export const UNTRIED: Progress = {
+  status: 'pending',
+  failures: 0,
+  failingSince: null,
+  nextTryAt: 0,
+  reason: null,
+};
+
+function isRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.status >= 400 && error.status < 500 && !PASSING_REFUSALS.includes(error.status);
+}
+
+function waitAfter(failures: number, error: unknown): number {
+  const floor = Math.min(SHORTEST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS / 2);
+  const askedS = error instanceof ApiError ? error.details.retryAfterS : undefined;
+  // Spread out, so that phones that failed together do not come back together.
+  return Math.max((askedS ?? 0) * SECOND_MS, Math.round(floor * (1 + Math.random())));
+}
+
+export function afterFailure(before: Progress, error: unknown, now: number): Progress {
+  const failingSince = before.failingSince ?? now;
+  const isOverdue = now - failingSince >= DAY_MS;
+  return {
+    status: isRefusal(error) ? 'refused' : isOverdue ? 'syncFailed' : 'pending',
+    failures: before.failures + 1,
+    failingSince,
+    nextTryAt: now + waitAfter(before.failures, error),
+    reason: messageOf(error),
+  };
+}
