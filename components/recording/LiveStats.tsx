@@ -1,0 +1,55 @@
+import {
+  formatDuration,
+  formatKm,
+  formatNumber,
+  formatPace,
+  NO_VALUE,
+  type LiveFigures,
+} from '@lamppost/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Stat } from '@/components/ui/Stat';
+import { space } from '@/src/theme';
+
+const SHORT_SCREEN_PX = 700;
+
+/** Half of a row. Tiles wrap, so a sensor's can come and go. */
+function Tile(stat: ComponentProps<typeof Stat>): ReactNode {
+  return (
+    <View style={styles.tile}>
+      <Stat {...stat} />
+    </View>
+  );
+}
+
+export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
+  const { distanceM, movingTimeS, currentPaceSPerKm, avgPaceSPerKm, elevGainM } = figures;
+  const isRoomy = useWindowDimensions().height > SHORT_SCREEN_PX;
+  return (
+    <Column gap={isRoomy ? 'gutter' : 'sm'} style={isRoomy && styles.lowered}>
+      <Stat label="Distance" value={formatKm(distanceM)} unit="km" size="figureHero" />
+      <View style={styles.tiles}>
+        <Tile label="Time" value={formatDuration(movingTimeS)} size="figureLarge" />
+        <Stat label="Pace" value={formatPace(currentPaceSPerKm)} unit="/km" size="figureLarge" />
+      </View>
+      <Card>
+        <View style={styles.tiles}>
+          <Tile label="Avg pace" value={formatPace(avgPaceSPerKm)} unit="/km" />
+          <Tile
+            label="Climb"
+            value={elevGainM === null ? NO_VALUE : formatNumber(elevGainM)}
+            unit="m"
+          />
+        </View>
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  lowered: { marginTop: space.gutter },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
+  tile: { minWidth: '50%', paddingRight: space.sm },
+});
