@@ -7,6 +7,7 @@ export default defineConfig({
     setupFiles: ['dev/testing/seedProperties.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     // Each file has a server and a database of its own, so files can share loaded modules.
     isolate: false,
     maxWorkers: 2,

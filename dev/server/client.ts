@@ -10,6 +10,7 @@ import {
   type CallArguments,
   type OutputOf,
   type Route,
+  type SignIn,
 } from '@lamppost/core';
 import { signInVerified } from '@lamppost/server/accounts/mailSignIn';
 import type { Server } from '@lamppost/server/server';
@@ -17,12 +18,30 @@ import type { LightMyRequestResponse } from 'fastify';
 
 type Input<R extends Route> = R['body'] extends Binary ? [input: AnyInput] : CallArguments<R>;
 
-/** Calls the real routes without a network in between. A binary body is a Buffer. */
+export type Answer = Pick<
+  LightMyRequestResponse,
+  'statusCode' | 'headers' | 'rawPayload' | 'body' | 'json'
+>;
+
+export interface ApiRequest {
+  method: Route['method'];
+  url: string;
+  headers: Record<string, string>;
+  payload?: object;
+  remoteAddress?: string;
+}
+
+/** A server in this process, or anything else that answers a request as one would. */
+export interface Reachable {
+  app: { inject: (request: ApiRequest) => Promise<Answer> };
+}
+
+/** Calls the real routes. A binary body is a Buffer. */
 export interface Client {
   /** The answer's JSON. A refusal throws its `ApiError`. */
   call: <R extends Route>(route: R, ...input: Input<R>) => Promise<OutputOf<R>>;
-  /** The whole response, whatever its status. */
-  send: (route: Route, input?: AnyInput) => Promise<LightMyRequestResponse>;
+  /** The whole answer, whatever its status. */
+  send: (route: Route, input?: AnyInput) => Promise<Answer>;
 }
 
 export interface RunnerClient extends Client {
@@ -33,7 +52,7 @@ export interface RunnerClient extends Client {
 }
 
 export function createClient(
-  { app }: Server,
+  { app }: Reachable,
   { token, address }: { token?: string; address?: string } = {},
 ): Client {
   const send: Client['send'] = (route, input = {}) =>
@@ -60,18 +79,27 @@ export function createClient(
 
 export type Profile = AccountChanges & { email?: string };
 
-/** A runner who has finished onboarding, and whom anyone may follow unless the profile says otherwise. */
-export async function signUp(
-  server: Server,
+export const madeUpEmail = (): string => `${randomUUID().slice(0, 8)}@example.com`;
+
+/** Finishes onboarding. Anyone may follow the runner, unless the changes say otherwise. */
+export async function onboard(
+  server: Reachable,
+  { token, account }: SignIn,
   name: string,
-  profile: Profile = {},
+  changes: AccountChanges,
 ): Promise<RunnerClient> {
-  const { email = `${randomUUID().slice(0, 8)}@example.com`, ...changes } = profile;
-  const { token, account } = await signInVerified(server.ctx, email);
   const client = createClient(server, { token });
   await client.call(accountsApi.update, {
     body: { displayName: name, followPolicy: 'anyone', ...changes },
   });
   await client.call(accountsApi.finishOnboarding);
-  return { ...client, id: account.id, name, email, token };
+  return { ...client, id: account.id, name, email: account.email ?? '', token };
+}
+
+export async function signUp(
+  server: Server,
+  name: string,
+  { email = madeUpEmail(), ...changes }: Profile = {},
+): Promise<RunnerClient> {
+  return onboard(server, await signInVerified(server.ctx, email), name, changes);
 }

@@ -5,7 +5,7 @@ import { lock, openDatabase, transaction } from './db/database';
 import { features } from './features';
 import { addRoutes, createApp } from './http/app';
 import { acceptSockets } from './http/sockets';
-import type { Config } from './platform/config';
+import { SetupError, type Config } from './platform/config';
 import type { Context, World } from './platform/context';
 import { createFiles } from './platform/files';
 import { createJobQueue } from './platform/jobQueue';
@@ -61,13 +61,18 @@ export function createServer(config: Config, world: World): Server {
   const jobs = all.flatMap((feature) => feature.jobs ?? []);
   const sweeper = createSweeper(ctx, all);
 
-  const prepare = (): Promise<void> =>
-    transaction(ctx.db, async (turn) => {
+  async function prepare(): Promise<void> {
+    await ctx.db.$client.query('select').catch((error: unknown) => {
+      const { message, code } = error as NodeJS.ErrnoException;
+      throw new SetupError(`DATABASE_URL does not work: ${message || String(code)}`);
+    });
+    await transaction(ctx.db, async (turn) => {
       await lock(turn, 'server start');
       await migrate(ctx.db, { migrationsFolder: packagePath('drizzle') });
       await ctx.jobs.start(jobs);
       for (const feature of all) await feature.prepare?.(ctx);
     });
+  }
 
   return {
     app,

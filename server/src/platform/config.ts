@@ -25,7 +25,11 @@ const settingsSchema = z.object({
   OPERATOR_EMAIL: z.email('must be an e-mail address'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(4000),
-  TRUSTED_PROXIES: list,
+  TRUSTED_PROXIES: list.pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
+    ),
+  ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   SMS_GATEWAY_URL: webUrl.optional(),
   SMS_COUNTRIES: list.transform((countries) => countries.map((code) => code.toUpperCase())),

@@ -1,0 +1,79 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { accountsApi } from '@lamppost/core';
+import { createClient } from '@lamppost/dev/server/client';
+import { buildServer, deploy } from '@lamppost/dev/testing/deployment';
+import pg from 'pg';
+import { afterAll, expect, test } from 'vitest';
+import { packagePath } from '../platform/packagePath';
+
+await buildServer();
+const deployment = await deploy();
+afterAll(deployment.remove);
+
+// Both find an empty database, and migrate it between them.
+const [server, second] = await Promise.all([deployment.start(), deployment.start()]);
+
+test('the build holds nothing from dev/, and serves no dev route', async () => {
+  const maps = (await readdir(packagePath('dist'))).filter((name) => name.endsWith('.map'));
+  const texts = await Promise.all(maps.map((name) => readFile(packagePath('dist', name), 'utf8')));
+  const sources = texts.flatMap((text) => JSON.parse(text).sources);
+  expect(sources).toContain('../src/main.ts');
+  expect(sources.filter((source) => source.includes('dev/'))).toEqual([]);
+
+  for (const path of ['logins', 'clock', 'apple', 'streets']) {
+    for (const method of ['GET', 'POST']) {
+      expect((await fetch(`${server.url}/dev/${path}`, { method })).status).toBe(404);
+    }
+  }
+});
+
+test('answers carry security headers, and every log line is JSON', async () => {
+  const { headers } = await fetch(`${server.url}/about?near=47.1399,9.5217`);
+  expect(headers.get('content-security-policy')).toContain("default-src 'self'");
+  expect(headers.get('x-content-type-options')).toBe('nosniff');
+
+  await expect
+    .poll(() => server.logLines.map((line) => JSON.parse(line)))
+    .toContainEqual(expect.objectContaining({ route: '/about', status: 200 }));
+  expect(server.logLines.join()).not.toContain('47.1399');
+});
+
+test.each([
+  [{ SERVER_SECRET: '' }, /^SERVER_SECRET must be 32 or more random characters/],
+  [{ SERVER_SECRET: 'a'.repeat(64) }, /^SERVER_SECRET must be 32 or more random characters/],
+  [{ APPLE_KEY_ID: 'KEY' }, /^APPLE_PRIVATE_KEY must be set with APPLE_KEY_ID$/],
+  [{ TRUSTED_PROXIES: 'nginx' }, /^TRUSTED_PROXIES must list/],
+  [
+    { DATABASE_URL: deployment.databaseUrl.replace('lamppost_test', 'no_such') },
+    /^DATABASE_URL does not work: .*does not exist$/,
+  ],
+])('%j stops the start with a line that names it', async (settings, line) => {
+  await expect(deployment.start(settings)).rejects.toThrow(line);
+});
+
+test('SIGTERM lets a request under way finish', async () => {
+  const holder = new pg.Client(deployment.databaseUrl);
+  await holder.connect();
+  await holder.query('begin; lock codes');
+  const request = createClient(second).send(accountsApi.mailSignIn, {
+    body: { email: 'last@example.com' },
+  });
+  await expect
+    .poll(() =>
+      deployment.query(`select from pg_locks where relation = 'codes'::regclass and not granted`),
+    )
+    .not.toEqual([]);
+
+  const exitCode = second.stop();
+  await expect
+    .poll(() =>
+      fetch(`${second.url}/about`).then(
+        ({ ok }) => ok,
+        () => false,
+      ),
+    )
+    .toBe(false);
+  await holder.end();
+  expect((await request).statusCode).toBe(204);
+  expect(await exitCode).toBe(0);
+});
