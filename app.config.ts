@@ -1,6 +1,6 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const LINKED_PATHS = ['/sign-in', '/runner'];
+const LINKED_PATHS = ['/sign-in', '/sign-in/', '/runner', '/runner/'];
 
 function setting(name: string): string {
   const value: unknown = process.env[name];
@@ -11,7 +11,7 @@ function setting(name: string): string {
 /** Adds what belongs to one operator's build to app.json. */
 export default function configure({ config }: ConfigContext): Partial<ExpoConfig> {
   const { origin, hostname: host } = new URL(setting('PUBLIC_URL'));
-  const links = LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix }));
+  const links = LINKED_PATHS.map((path) => ({ scheme: 'https', host, path }));
   return {
     ...config,
     extra: { serverUrl: origin },

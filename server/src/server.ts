@@ -95,7 +95,10 @@ export function createServer(config: Config, world: World): Server {
     },
 
     async stop() {
+      // A connection that is busy now would otherwise be kept alive long after its answer.
+      const hangUp = setInterval(() => app.server.closeIdleConnections(), 100);
       await Promise.all([app.close(), sweeper.stop()]);
+      clearInterval(hangUp);
       await ctx.jobs.stop();
       await Promise.all([ctx.sockets.close(), ctx.workers.stop()]);
       await ctx.db.$client.end();

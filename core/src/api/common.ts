@@ -11,11 +11,13 @@ export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
 
 /** How a runner appears wherever one is named. */
-export const runnerSchema = z.object({
-  id: idSchema,
-  displayName: z.string(),
-  avatarUrl: z.string().nullable().describe('A path on this server'),
-});
+export const runnerSchema = z
+  .object({
+    id: idSchema,
+    displayName: z.string(),
+    avatarUrl: z.string().nullable().describe('A path on this server'),
+  })
+  .meta({ id: 'Runner' });
 export type Runner = z.infer<typeof runnerSchema>;
 
 export const pageQuery = z.object({ cursor: z.string().max(200).optional() });

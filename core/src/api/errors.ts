@@ -20,14 +20,16 @@ const STATUS_BY_CODE = {
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
 
-export const errorBodySchema = z.object({
-  error: z.object({
-    code: z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]),
-    message: z.string().describe('A sentence to show to the runner.'),
-    field: z.string().optional().describe('The input that the message belongs beside.'),
-    retryAfterS: z.number().optional(),
-  }),
-});
+export const errorBodySchema = z
+  .object({
+    error: z.object({
+      code: z.enum(Object.keys(STATUS_BY_CODE) as ErrorCode[]),
+      message: z.string().describe('A sentence to show to the runner.'),
+      field: z.string().optional().describe('The input that the message belongs beside.'),
+      retryAfterS: z.number().optional(),
+    }),
+  })
+  .meta({ id: 'Error' });
 
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 type ErrorDetails = Omit<ErrorBody['error'], 'code' | 'message'>;

@@ -3,7 +3,7 @@ import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { notFound, MINUTE_MS } from '@lamppost/core';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import type { Config } from '../platform/config';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -61,6 +61,7 @@ export function addRoutes(
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
   });
   app.register(staticFiles, { root: packagePath('../website/out'), redirect: true });
 
