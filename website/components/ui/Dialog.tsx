@@ -1,0 +1,33 @@
+import { useId, type ReactNode, type Ref } from 'react';
+import { Button } from './Button';
+
+interface DialogProps {
+  /** Its `showModal()` opens the dialog. */
+  ref: Ref<HTMLDialogElement>;
+  title: string;
+  message: string;
+  /** The way ahead, beside Cancel. A submit button also closes the dialog. */
+  children: ReactNode;
+}
+
+export function Dialog({ ref, title, message, children }: DialogProps): ReactNode {
+  const titleId = useId();
+  return (
+    <dialog
+      ref={ref}
+      aria-labelledby={titleId}
+      className="card m-auto w-sm p-6 text-text backdrop:bg-on-lamp/70"
+    >
+      <h2 id={titleId} className="heading text-2xl">
+        {title}
+      </h2>
+      <p className="mt-3 text-muted">{message}</p>
+      <form method="dialog" className="mt-6 grid grid-cols-2 gap-3">
+        <Button type="submit" variant="outline">
+          Cancel
+        </Button>
+        {children}
+      </form>
+    </dialog>
+  );
+}
