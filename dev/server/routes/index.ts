@@ -1,4 +1,5 @@
 import type { DevServer } from '../devServer';
+import { addConsoleRoutes } from './console';
 import { addContactRoutes } from './contacts';
 import { addFollowingRoutes } from './following';
 import { addSignInRoutes } from './signIn';
@@ -12,4 +13,5 @@ export function addDevRoutes(server: DevServer): void {
   addStreetRoutes(server);
   addContactRoutes(server);
   addFollowingRoutes(server);
+  addConsoleRoutes(server);
 }
