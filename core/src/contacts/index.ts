@@ -1,1 +1,4 @@
-export {};
+export * from './emailKeys';
+export * from './identifiers';
+export * from './ownNumber';
+export * from './phoneKeys';
