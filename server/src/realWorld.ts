@@ -3,6 +3,7 @@ import { APPLE_ORIGIN, createAppleGateway, type AppleGateway } from './platform/
 import { SetupError, type Config } from './platform/config';
 import type { World } from './platform/context';
 import { createSmtpMailer } from './platform/mail';
+import { createKannelSender } from './platform/sms';
 
 function connectApple(config: Config): AppleGateway | null {
   const {
@@ -23,7 +24,7 @@ export function realWorld(config: Config): World {
   return {
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    sms: null,
+    sms: config.SMS_GATEWAY_URL ? createKannelSender(config.SMS_GATEWAY_URL) : null,
     apple: connectApple(config),
     logStream: process.stdout,
     workerEntry: new URL('worker.js', import.meta.url),
