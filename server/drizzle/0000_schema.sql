@@ -51,6 +51,40 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_avatar_id_unique" UNIQUE("avatar_id")
 );
 --> statement-breakpoint
+CREATE TABLE "address_books" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"tokens" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_budgets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"remaining" integer NOT NULL,
+	"refills_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_ceilings" (
+	"caller_hash" "bytea" PRIMARY KEY NOT NULL,
+	"remaining" integer NOT NULL,
+	"refills_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "contact_dismissals" (
+	"user_id" uuid NOT NULL,
+	"dismissed_id" uuid NOT NULL,
+	CONSTRAINT "contact_dismissals_user_id_dismissed_id_pk" PRIMARY KEY("user_id","dismissed_id")
+);
+--> statement-breakpoint
+CREATE TABLE "identifiers" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"lookup_key" "bytea" NOT NULL,
+	"value_sealed" "bytea" NOT NULL,
+	"audience" text NOT NULL,
+	"expires_at" timestamp(3) with time zone,
+	"remind_at" timestamp(3) with time zone,
+	CONSTRAINT "identifiers_user_id_kind_pk" PRIMARY KEY("user_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "cheers" (
 	"run_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -247,6 +281,11 @@ CREATE TABLE "stations" (
 ALTER TABLE "apple_ids" ADD CONSTRAINT "apple_ids_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "address_books" ADD CONSTRAINT "address_books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_budgets" ADD CONSTRAINT "contact_budgets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_dismissals" ADD CONSTRAINT "contact_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_dismissals" ADD CONSTRAINT "contact_dismissals_dismissed_id_users_id_fk" FOREIGN KEY ("dismissed_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identifiers" ADD CONSTRAINT "identifiers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -288,6 +327,10 @@ CREATE INDEX "codes_user_id_index" ON "codes" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "contact_dismissals_dismissed_id_index" ON "contact_dismissals" USING btree ("dismissed_id");--> statement-breakpoint
+CREATE INDEX "identifiers_lookup_key_index" ON "identifiers" USING btree ("lookup_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "identifiers_one_holder" ON "identifiers" USING btree ("lookup_key") WHERE kind <> 'signInEmail';--> statement-breakpoint
+CREATE INDEX "identifiers_remind_at_index" ON "identifiers" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint

@@ -16,7 +16,9 @@ const identifierSchema = z.object({
   kind: z.enum(IDENTIFIER_KINDS),
   value: z.string().describe('An e-mail address, or a number in E.164 form'),
   audience: audienceSchema.nullable().describe('Null until the runner has chosen'),
-  expiresAt: instantSchema.nullable().describe('When a number stops matching unless confirmed again'),
+  expiresAt: instantSchema
+    .nullable()
+    .describe('When a number stops matching unless confirmed again'),
 });
 export type Identifier = z.infer<typeof identifierSchema>;
 
@@ -35,7 +37,10 @@ export type HashBacklog = z.infer<typeof backlogSchema>;
 
 const ownIdentifiers = { access: 'runner', response: z.array(identifierSchema) } as const;
 const addedKindParams = z.object({ kind: z.enum(ADDED_KINDS) });
-const valueSchema = z.string().max(300).describe('An e-mail address, or a number with its country code');
+const valueSchema = z
+  .string()
+  .max(300)
+  .describe('An e-mail address, or a number with its country code');
 
 const withHashes = {
   method: 'POST',
@@ -49,7 +54,9 @@ const withHashes = {
         `We can check an address book of up to ${formatNumber(MAX_HASHES)} numbers and addresses.`,
       )
       .refine((hex) => hex.length % HASH_LENGTH === 0 && !/[^\da-f]/.test(hex), NOT_HASHES)
-      .describe(`The first ${CONTACT_HASH_BYTES} bytes of each match key’s SHA-256, in hex, end to end`),
+      .describe(
+        `The first ${CONTACT_HASH_BYTES} bytes of each match key’s SHA-256, in hex, end to end`,
+      ),
   }),
 } as const;
 

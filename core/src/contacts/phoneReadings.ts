@@ -53,7 +53,7 @@ export function* readingsOf({ digits, hasPlus }: Dialed, home: DialingHome): Gen
 export function knownReading(dialed: Dialed, home: DialingHome): Reading | undefined {
   const isShort = dialed.digits.length < MIN_LANDLINE_DIGITS;
   for (const reading of readingsOf(dialed, home)) {
-    if (isShort ? reading.type === 'MOBILE' : reading.type) return reading;
+    if (isShort ? reading.type?.endsWith('MOBILE') : reading.type) return reading;
   }
   return undefined;
 }

@@ -15,9 +15,13 @@ export function createKannelSender(gatewayUrl: string): SmsSender {
       const url = new URL(gatewayUrl);
       url.searchParams.set('to', to);
       url.searchParams.set('text', text);
-      const response = await fetch(url, { redirect: 'error', signal: AbortSignal.timeout(PATIENCE_MS) });
+      const response = await fetch(url, {
+        redirect: 'error',
+        signal: AbortSignal.timeout(PATIENCE_MS),
+      });
       const answer = await response.text();
-      if (response.status !== ACCEPTED) throw new Error(`Kannel answered ${response.status}: ${answer}`);
+      if (response.status !== ACCEPTED)
+        throw new Error(`Kannel answered ${response.status}: ${answer}`);
     },
   };
 }

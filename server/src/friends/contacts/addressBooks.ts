@@ -24,12 +24,19 @@ const selectHolders = statement<{ ownerIds: string[]; tokens: Buffer[] }, { owne
 );
 
 /** Undefined while contacts are not connected. */
-export async function readAddressBook(db: Queryable, userId: string): Promise<Set<number> | undefined> {
+export async function readAddressBook(
+  db: Queryable,
+  userId: string,
+): Promise<Set<number> | undefined> {
   const [book] = await selectBook(db, { userId });
   return book && unpackTokens(book.tokens);
 }
 
-export async function replaceAddressBook(db: Queryable, userId: string, tokens: number[]): Promise<void> {
+export async function replaceAddressBook(
+  db: Queryable,
+  userId: string,
+  tokens: number[],
+): Promise<void> {
   await upsertBook(db, { userId, tokens: packTokens(tokens) });
 }
 
@@ -38,7 +45,11 @@ export async function forgetAddressBook(db: Queryable, userId: string): Promise<
 }
 
 /** Those of the owners whose book holds any of the lookup keys. */
-export async function ownersHolding(ctx: Context, ownerIds: string[], lookupKeys: Buffer): Promise<Set<string>> {
+export async function ownersHolding(
+  ctx: Context,
+  ownerIds: string[],
+  lookupKeys: Buffer,
+): Promise<Set<string>> {
   const sought = ownerIds.flatMap((ownerId) =>
     tokensOf(ctx, ownerId, lookupKeys).map((token) => ({ ownerId, token })),
   );

@@ -59,12 +59,16 @@ function refilledBudget({ remaining, refillsAt }: Allowance, now: number): Allow
 }
 
 function refilledCeiling(ceiling: Allowance, now: number): Allowance {
-  return now < ceiling.refillsAt ? ceiling : { remaining: CEILING_PER_DAY, refillsAt: now + DAY_MS };
+  return now < ceiling.refillsAt
+    ? ceiling
+    : { remaining: CEILING_PER_DAY, refillsAt: now + DAY_MS };
 }
 
 /** The earliest time by which an allowance will have covered so many hashes. */
 function whenCovered(count: number, { remaining, refillsAt }: Allowance, perDay: number): number {
-  return count <= remaining ? 0 : refillsAt + (Math.ceil((count - remaining) / perDay) - 1) * DAY_MS;
+  return count <= remaining
+    ? 0
+    : refillsAt + (Math.ceil((count - remaining) / perDay) - 1) * DAY_MS;
 }
 
 /** Charges as many as both the account's budget and its network's ceiling allow. Returns the rest. */
@@ -94,8 +98,15 @@ export async function chargeNewHashes(
   if (granted === wanted) return null;
 
   const whenBothCover = (count: number): number =>
-    Math.max(whenCovered(count, budget, REFILL_PER_DAY), whenCovered(count, ceiling, CEILING_PER_DAY));
-  return { positions: positions.slice(granted), resumesAt: whenBothCover(granted + 1), finishesAt: whenBothCover(wanted) };
+    Math.max(
+      whenCovered(count, budget, REFILL_PER_DAY),
+      whenCovered(count, ceiling, CEILING_PER_DAY),
+    );
+  return {
+    positions: positions.slice(granted),
+    resumesAt: whenBothCover(granted + 1),
+    finishesAt: whenBothCover(wanted),
+  };
 }
 
 export async function removePastCeilings(ctx: Context): Promise<void> {

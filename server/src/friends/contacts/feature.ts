@@ -17,13 +17,23 @@ export const contactsFeature: Feature = {
       verifyIdentifier(ctx, { userId: viewer.id, caller, ...params, ...body }),
     ),
     serve(identifiersApi.setAudience, (ctx, { viewer, body }) => setAudience(ctx, viewer.id, body)),
-    serve(identifiersApi.remove, (ctx, { viewer, params }) => removeIdentifier(ctx, viewer.id, params.kind)),
+    serve(identifiersApi.remove, (ctx, { viewer, params }) =>
+      removeIdentifier(ctx, viewer.id, params.kind),
+    ),
 
-    serve(contactsApi.match, (ctx, { viewer, body, caller }) => matchAddressBook(ctx, viewer.id, body.hashes, caller)),
-    serve(contactsApi.refresh, (ctx, { viewer, body }) => refreshMatches(ctx, viewer.id, body.hashes)),
+    serve(contactsApi.match, (ctx, { viewer, body, caller }) =>
+      matchAddressBook(ctx, viewer.id, body.hashes, caller),
+    ),
+    serve(contactsApi.refresh, (ctx, { viewer, body }) =>
+      refreshMatches(ctx, viewer.id, body.hashes),
+    ),
     serve(contactsApi.disconnect, (ctx, { viewer }) => forgetAddressBook(ctx.db, viewer.id)),
-    serve(contactsApi.dismiss, (ctx, { viewer, params }) => dismissMatch(ctx, viewer.id, params.id)),
-    serve(contactsApi.undoDismissal, (ctx, { viewer, params }) => undoDismissal(ctx, viewer.id, params.id)),
+    serve(contactsApi.dismiss, (ctx, { viewer, params }) =>
+      dismissMatch(ctx, viewer.id, params.id),
+    ),
+    serve(contactsApi.undoDismissal, (ctx, { viewer, params }) =>
+      undoDismissal(ctx, viewer.id, params.id),
+    ),
   ],
 
   async sweep(ctx) {

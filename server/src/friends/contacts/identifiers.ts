@@ -13,7 +13,11 @@ import { holdRunner } from '../../visibility';
 import { lookupKeyOf } from './keys';
 
 /** Nobody has an Apple relay address in their contacts, so that one is no identifier. */
-async function signInAddressOf(ctx: Context, db: Queryable, userId: string): Promise<string | null> {
+async function signInAddressOf(
+  ctx: Context,
+  db: Queryable,
+  userId: string,
+): Promise<string | null> {
   const [user] = await db
     .select({ sealed: users.emailSealed })
     .from(users)
@@ -21,7 +25,11 @@ async function signInAddressOf(ctx: Context, db: Queryable, userId: string): Pro
   return user?.sealed ? ctx.secrets.unseal(user.sealed) : null;
 }
 
-export async function readIdentifiers(ctx: Context, db: Queryable, userId: string): Promise<Identifier[]> {
+export async function readIdentifiers(
+  ctx: Context,
+  db: Queryable,
+  userId: string,
+): Promise<Identifier[]> {
   const rows = await db.select().from(identifiers).where(eq(identifiers.userId, userId));
   const listed: Identifier[] = rows.map(({ kind, valueSealed, audience, expiresAt }) => ({
     kind,
@@ -78,7 +86,11 @@ export function setAudience(
   });
 }
 
-export function removeIdentifier(ctx: Context, userId: string, kind: AddedKind): Promise<Identifier[]> {
+export function removeIdentifier(
+  ctx: Context,
+  userId: string,
+  kind: AddedKind,
+): Promise<Identifier[]> {
   return changeIdentifiers(ctx, userId, (tx) =>
     tx.delete(identifiers).where(and(eq(identifiers.userId, userId), eq(identifiers.kind, kind))),
   );

@@ -19,7 +19,9 @@ export function lookupKeysOf(ctx: Context, hashes: Buffer): Buffer {
 }
 
 export function lookupKeyOf(ctx: Context, kind: IdentifierKind, value: string): Buffer {
-  const hash = createHash('sha256').update(kind === 'phone' ? value : mailboxKey(value)).digest();
+  const hash = createHash('sha256')
+    .update(kind === 'phone' ? value : mailboxKey(value))
+    .digest();
   return lookupKeysOf(ctx, hash.subarray(0, CONTACT_HASH_BYTES));
 }
 
@@ -42,6 +44,7 @@ export function packTokens(tokens: number[]): Buffer {
 
 export function unpackTokens(packed: Buffer): Set<number> {
   const tokens = new Set<number>();
-  for (let at = 0; at < packed.length; at += TOKEN_BYTES) tokens.add(packed.readUIntBE(at, TOKEN_BYTES));
+  for (let at = 0; at < packed.length; at += TOKEN_BYTES)
+    tokens.add(packed.readUIntBE(at, TOKEN_BYTES));
   return tokens;
 }

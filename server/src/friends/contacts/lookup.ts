@@ -44,18 +44,28 @@ const selectOwnKeys = statement<{ viewerId: string; now: Date }, { key: Buffer }
 );
 
 /** Those of the runners who have any of the viewer's identifiers in their own contacts. */
-async function runnersWhoKnow(ctx: Context, viewerId: string, runnerIds: string[]): Promise<Set<string>> {
+async function runnersWhoKnow(
+  ctx: Context,
+  viewerId: string,
+  runnerIds: string[],
+): Promise<Set<string>> {
   if (runnerIds.length === 0) return new Set();
   const own = await selectOwnKeys(ctx.db, { viewerId, now: new Date(ctx.clock.now()) });
   return ownersHolding(ctx, [...new Set(runnerIds)], Buffer.concat(own.map(({ key }) => key)));
 }
 
 /** Unpaid keys never reach the database, where even the time taken would tell of a hit. */
-function withoutUnpaid(keys: Buffer, unpaidPositions: number[]): { paidKeys: Buffer; positions?: number[] } {
+function withoutUnpaid(
+  keys: Buffer,
+  unpaidPositions: number[],
+): { paidKeys: Buffer; positions?: number[] } {
   if (unpaidPositions.length === 0) return { paidKeys: keys };
   const unpaid = new Set(unpaidPositions);
-  const positions = [...Array(keys.length / CONTACT_HASH_BYTES).keys()].filter((at) => !unpaid.has(at));
-  const keyAt = (at: number): Buffer => keys.subarray(at * CONTACT_HASH_BYTES, (at + 1) * CONTACT_HASH_BYTES);
+  const positions = [...Array(keys.length / CONTACT_HASH_BYTES).keys()].filter(
+    (at) => !unpaid.has(at),
+  );
+  const keyAt = (at: number): Buffer =>
+    keys.subarray(at * CONTACT_HASH_BYTES, (at + 1) * CONTACT_HASH_BYTES);
   return { paidKeys: Buffer.concat(positions.map(keyAt)), positions };
 }
 
@@ -70,8 +80,14 @@ export async function lookUp(
   unpaidPositions: number[],
 ): Promise<HashMatch[]> {
   const { paidKeys, positions } = withoutUnpaid(keys, unpaidPositions);
-  const hits = await selectHits(ctx.db, { viewerId, keys: paidKeys, now: new Date(ctx.clock.now()) });
-  const guarded = hits.filter(({ audience }) => audience === 'contacts').map(({ person }) => person.id);
+  const hits = await selectHits(ctx.db, {
+    viewerId,
+    keys: paidKeys,
+    now: new Date(ctx.clock.now()),
+  });
+  const guarded = hits
+    .filter(({ audience }) => audience === 'contacts')
+    .map(({ person }) => person.id);
   const knowViewer = await runnersWhoKnow(ctx, viewerId, guarded);
 
   const matches = new Map<string, HashMatch>();

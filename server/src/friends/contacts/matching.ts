@@ -7,7 +7,11 @@ import { chargeNewHashes } from './budget';
 import { lookupKeysOf, tokensOf } from './keys';
 import { lookUp } from './lookup';
 
-function keyHashes(ctx: Context, userId: string, hashes: string): { keys: Buffer; tokens: number[] } {
+function keyHashes(
+  ctx: Context,
+  userId: string,
+  hashes: string,
+): { keys: Buffer; tokens: number[] } {
   const keys = lookupKeysOf(ctx, Buffer.from(hashes, 'hex'));
   const tokens = tokensOf(ctx, userId, keys);
   if (new Set(tokens).size < tokens.length) {
@@ -38,7 +42,11 @@ export async function matchAddressBook(
     const fresh = positionsMissingFrom(await readAddressBook(tx, userId), tokens);
     const unpaid = await chargeNewHashes(ctx, tx, { userId, caller }, fresh);
     const left = new Set(unpaid?.positions);
-    await replaceAddressBook(tx, userId, tokens.filter((_, position) => !left.has(position)));
+    await replaceAddressBook(
+      tx,
+      userId,
+      tokens.filter((_, position) => !left.has(position)),
+    );
     return unpaid;
   });
 

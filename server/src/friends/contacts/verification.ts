@@ -2,6 +2,7 @@ import {
   CODE_LIFETIME_MINUTES,
   DAY_MS,
   emailSchema,
+  hasErrorCode,
   NUMBER_LIFETIME_MS,
   NUMBER_REMINDER_LEAD_MS,
   parseOrRefuse,
@@ -58,16 +59,27 @@ export async function sendCode(ctx: Context, claim: Claim): Promise<void> {
   try {
     await send(ctx, slot, claim.caller);
   } catch (error) {
-    await ctx.limits.refund(PER_ACCOUNT, claim.userId);
+    if (!hasErrorCode(error, 'rateLimited')) await ctx.limits.refund(PER_ACCOUNT, claim.userId);
     throw error;
   }
 }
 
 /** Whatever the earlier holder's standing: a recycled number must not wait for an account to go. */
-async function takeOver(ctx: Context, tx: Transaction, { userId, kind }: Claim, lookupKey: Buffer): Promise<void> {
+async function takeOver(
+  ctx: Context,
+  tx: Transaction,
+  { userId, kind }: Claim,
+  lookupKey: Buffer,
+): Promise<void> {
   const earlier = await tx
     .delete(identifiers)
-    .where(and(eq(identifiers.lookupKey, lookupKey), eq(identifiers.kind, kind), ne(identifiers.userId, userId)))
+    .where(
+      and(
+        eq(identifiers.lookupKey, lookupKey),
+        eq(identifiers.kind, kind),
+        ne(identifiers.userId, userId),
+      ),
+    )
     .returning({ userId: identifiers.userId });
   for (const holder of earlier) await notify(ctx, tx, { ...holder, kind: 'identifierTaken' });
 }
