@@ -68,7 +68,8 @@ export function createApi(
       signal: input.signal,
       onProgress: input.onProgress,
     }).catch(failUnreachable);
-    if (status === (route.response ? 200 : 204)) return data as never;
+    if (route.response ? status === 200 && data !== undefined : status === 204)
+      return data as never;
 
     const error = ApiError.fromBody(data);
     if (route.access !== 'public' && hasErrorCode(error, 'signedOut', 'erased'))
