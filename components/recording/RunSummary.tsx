@@ -58,16 +58,17 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
         {(analysis) => (
           <>
             <RunVerdict run={run} analysis={analysis} />
-            <RunAnalysis run={analysis} route={analysis.route} />
-            <TextField
-              label="Title"
-              value={form.title}
-              onChangeText={form.setTitle}
-              error={form.titleError}
-              returnKeyType="done"
-              selectTextOnFocus
-            />
-            <VisibilityChoice value={form.visibility} onChange={form.setVisibility} />
+            <RunAnalysis run={analysis} route={analysis.route}>
+              <TextField
+                label="Title"
+                value={form.title}
+                onChangeText={form.setTitle}
+                error={form.titleError}
+                returnKeyType="done"
+                selectTextOnFocus
+              />
+              <VisibilityChoice value={form.visibility} onChange={form.setVisibility} />
+            </RunAnalysis>
           </>
         )}
       </Loaded>
