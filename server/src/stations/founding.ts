@@ -3,7 +3,7 @@ import {
   DAY_MS,
   formatWait,
   FOUNDING_LIMIT,
-  RENAME_HOURS,
+  RENAME_RULE,
   SECOND_MS,
   type FoundingPreview,
   type LatLon,
@@ -78,7 +78,7 @@ export function renameStation(
     if (station.renameUntil === null) {
       throw new ApiError(
         'forbidden',
-        `Only its founder can rename a station, and only in its first ${RENAME_HOURS} hours.`,
+        RENAME_RULE,
       );
     }
     await tx.update(stations).set({ name }).where(eq(stations.id, stationId));

@@ -1,0 +1,32 @@
+import { CHECK_IN_RADIUS_M, formatKm, MAX_ACCURACY_M, metersBetween, type Station } from '@lamppost/core';
+import type { Position } from '@/src/location/usePosition';
+
+/** Whether a run's first fix would be taken from this position. */
+export function isGpsReady(position: Position): boolean {
+  return position.accuracyM <= MAX_ACCURACY_M;
+}
+
+/** "80 m", or "1.2 km". */
+export function formatAway(meters: number): string {
+  const whole = Math.round(meters);
+  return whole < 1000 ? `${whole} m` : `${formatKm(whole, 1)} km`;
+}
+
+/** What a run that started here would do at the station, in the runner's words. */
+export function checkInOutlook(station: Station, position: Position): { checksIn: boolean; title: string; detail: string } {
+  const distanceM = metersBetween(position, station);
+  if (distanceM > CHECK_IN_RADIUS_M) {
+    // Rounding must not put the runner on the very line that they are told to cross.
+    const away = formatAway(Math.max(distanceM, CHECK_IN_RADIUS_M + 1));
+    return {
+      checksIn: false,
+      title: `${station.name} is ${away} away`,
+      detail: `Start within ${CHECK_IN_RADIUS_M} m to check in`,
+    };
+  }
+  return {
+    checksIn: true,
+    title: `Checks in at ${station.name}`,
+    detail: `${formatAway(distanceM)} away · ${isGpsReady(position) ? 'GPS ready' : 'GPS is still weak'}`,
+  };
+}
