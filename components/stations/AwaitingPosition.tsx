@@ -7,5 +7,11 @@ import { useLocationAccess } from '@/src/location/useLocationAccess';
 export function AwaitingPosition(): ReactNode {
   const { access } = useLocationAccess();
   if (access !== 'granted') return <LocationLock />;
-  return <Notice icon={Locate} title="Finding your exact spot…" message="A station goes where you stand. GPS is quickest under open sky." />;
+  return (
+    <Notice
+      icon={Locate}
+      title="Finding your exact spot…"
+      message="A station goes where you stand. GPS is quickest under open sky."
+    />
+  );
 }

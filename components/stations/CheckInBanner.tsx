@@ -17,18 +17,36 @@ export interface CheckInBannerProps {
 }
 
 export function CheckInBanner({ nearby, position }: CheckInBannerProps): ReactNode {
-  if (!position) return <ListRow icon={Locate} title="Finding you…" detail="GPS is quickest under open sky" />;
+  if (!position)
+    return <ListRow icon={Locate} title="Finding you…" detail="GPS is quickest under open sky" />;
 
   const station = nearestWithin(nearby.stations, position, STATION_SPACING_M)?.place;
   if (station) {
     const { checksIn, ...words } = checkInOutlook(station, position);
-    return <ListRow icon={checksIn ? MapPin : Navigation} {...words} onPress={() => router.navigate(`/stations/${station.id}`)} />;
+    return (
+      <ListRow
+        icon={checksIn ? MapPin : Navigation}
+        {...words}
+        onPress={() => router.navigate(`/stations/${station.id}`)}
+      />
+    );
   }
   if (nearby.coversRunner) {
-    return <ListRow icon={MapPinPlus} title="No station nearby – found one" detail="Put this spot on the map" onPress={() => router.navigate('/stations/found')} />;
+    return (
+      <ListRow
+        icon={MapPinPlus}
+        title="No station nearby – found one"
+        detail="Put this spot on the map"
+        onPress={() => router.navigate('/stations/found')}
+      />
+    );
   }
   return nearby.error ? (
-    <ListRow icon={MapPinOff} title="No stations saved for here" detail="If one is in range, your run checks in when it uploads" />
+    <ListRow
+      icon={MapPinOff}
+      title="No stations saved for here"
+      detail="If one is in range, your run checks in when it uploads"
+    />
   ) : (
     <ListRow icon={Locate} title="Looking for stations…" />
   );

@@ -6,9 +6,14 @@ import { StaleBanner } from '@/components/ui/QueryStates';
 import { useOnline } from '@/src/hooks/useOnline';
 import type { NearbyStations } from '@/src/stations/useNearbyStations';
 
-export function ConnectionBanner({ nearby: { stations, error, refetch } }: { nearby: NearbyStations }): ReactNode {
+export function ConnectionBanner({
+  nearby: { stations, error, refetch },
+}: {
+  nearby: NearbyStations;
+}): ReactNode {
   const isOnline = useOnline();
-  if (isOnline && !hasErrorCode(error, 'offline')) return <StaleBanner query={{ data: stations, error, refetch }} />;
+  if (isOnline && !hasErrorCode(error, 'offline'))
+    return <StaleBanner query={{ data: stations, error, refetch }} />;
   return (
     <Banner
       icon={WifiOff}

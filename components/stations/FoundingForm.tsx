@@ -1,4 +1,11 @@
-import { messageOf, metersBetween, PIN_REACH_M, RENAME_HOURS, STATION_SPACING_M, type LatLon } from '@lamppost/core';
+import {
+  messageOf,
+  metersBetween,
+  PIN_REACH_M,
+  RENAME_HOURS,
+  STATION_SPACING_M,
+  type LatLon,
+} from '@lamppost/core';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,20 +24,35 @@ import { StationNameField } from './StationNameField';
 export function FoundingForm({ runner }: { runner: LatLon }): ReactNode {
   const { pin, movePin, preview, form } = useFounding(runner);
   const inTheWay = preview.data?.inTheWay ?? null;
-  const canDragClear = !inTheWay || metersBetween(runner, inTheWay) + PIN_REACH_M > STATION_SPACING_M;
+  const canDragClear =
+    !inTheWay || metersBetween(runner, inTheWay) + PIN_REACH_M > STATION_SPACING_M;
 
   return (
     <Screen
       title="Found a station"
       footer={
         inTheWay ? (
-          <Button label="Go to this station" onPress={() => router.replace(`/stations/${inTheWay.id}`)} />
+          <Button
+            label="Go to this station"
+            onPress={() => router.replace(`/stations/${inTheWay.id}`)}
+          />
         ) : (
-          <Button label="Found station" busy={form.isSaving} disabled={preview.isPending} onPress={form.save} />
+          <Button
+            label="Found station"
+            busy={form.isSaving}
+            disabled={preview.isPending}
+            onPress={form.save}
+          />
         )
       }
     >
-      {preview.error && <Banner tone="danger" text={messageOf(preview.error)} action={{ label: 'Retry', onPress: preview.refetch }} />}
+      {preview.error && (
+        <Banner
+          tone="danger"
+          text={messageOf(preview.error)}
+          action={{ label: 'Retry', onPress: preview.refetch }}
+        />
+      )}
       {inTheWay ? (
         <Card variant="rows" role="alert">
           <ListRow
@@ -42,10 +64,18 @@ export function FoundingForm({ runner }: { runner: LatLon }): ReactNode {
       ) : (
         <>
           <StationNameField form={form} hint={`You can rename it for ${RENAME_HOURS} hours.`} />
-          <Banner icon={Eye} text="The pin and your name as its founder are public. The pin stays even if you leave, so keep it off your doorstep." />
+          <Banner
+            icon={Eye}
+            text="The pin and your name as its founder are public. The pin stays even if you leave, so keep it off your doorstep."
+          />
         </>
       )}
-      <SiteMap runner={runner} pin={canDragClear ? pin : null} onMovePin={movePin} inTheWay={inTheWay} />
+      <SiteMap
+        runner={runner}
+        pin={canDragClear ? pin : null}
+        onMovePin={movePin}
+        inTheWay={inTheWay}
+      />
       {canDragClear && (
         <Text variant="small" tone="muted" centered>
           Hold the pin to drag it up to {PIN_REACH_M} m.

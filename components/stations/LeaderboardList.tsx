@@ -14,7 +14,12 @@ interface LeaderboardListProps {
 }
 
 /** The runner's own row is pinned under the list while it is out of view. */
-export function LeaderboardList({ stationId, weekKey, header, empty }: LeaderboardListProps): ReactNode {
+export function LeaderboardList({
+  stationId,
+  weekKey,
+  header,
+  empty,
+}: LeaderboardListProps): ReactNode {
   const board = useLeaderboard(stationId, weekKey);
   const own = shownData(board)?.pages[0]?.own;
   const [ranksInView, setRanksInView] = useState<number[]>();

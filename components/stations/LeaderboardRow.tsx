@@ -11,7 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/src/store/accountStore';
 import { radius, space, themedStyles, usePalette } from '@/src/theme';
 
-export function LeaderboardRow({ row: { rank, runner, runCount, distanceM } }: { row: BoardRow }): ReactNode {
+export function LeaderboardRow({
+  row: { rank, runner, runCount, distanceM },
+}: {
+  row: BoardRow;
+}): ReactNode {
   const styles = useStyles();
   const colors = usePalette();
   const isOwn = useAccount().id === runner?.id;
@@ -36,23 +40,43 @@ export function LeaderboardRow({ row: { rank, runner, runCount, distanceM } }: {
         <Text variant="strong" tone={runner ? 'text' : 'muted'} numberOfLines={2}>
           {name}
         </Text>
-        {runs && <Text variant="small" tone="muted">{runs}</Text>}
+        {runs && (
+          <Text variant="small" tone="muted">
+            {runs}
+          </Text>
+        )}
       </Column>
       <Figure value={km} unit="km" size="figureSmall" />
     </Row>
   );
 
   return runner ? (
-    <Tappable aria-label={label} onPress={() => openProfile(runner.id)}>{content}</Tappable>
+    <Tappable aria-label={label} onPress={() => openProfile(runner.id)}>
+      {content}
+    </Tappable>
   ) : (
-    <View accessible role="group" aria-label={label}>{content}</View>
+    <View accessible role="group" aria-label={label}>
+      {content}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { minHeight: 60, marginHorizontal: -space.sm, padding: space.sm, borderRadius: radius.small + 2 },
+  row: {
+    minHeight: 60,
+    marginHorizontal: -space.sm,
+    padding: space.sm,
+    borderRadius: radius.small + 2,
+  },
   own: { backgroundColor: colors.glow },
   rank: { minWidth: 22, fontVariant: ['tabular-nums'] },
   words: { marginLeft: space.xs },
-  nobody: { width: 40, height: 40, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.raised },
+  nobody: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+  },
 }));

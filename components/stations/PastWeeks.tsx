@@ -8,7 +8,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { usePastWeeks } from '@/src/stations/useStation';
 import { formatWeek } from '@/src/stations/weeks';
 
-export function PastWeeks({ station, header }: { station: StationDetail; header: ReactNode }): ReactNode {
+export function PastWeeks({
+  station,
+  header,
+}: {
+  station: StationDetail;
+  header: ReactNode;
+}): ReactNode {
   return (
     <PagedList
       query={usePastWeeks(station)}
@@ -21,7 +27,13 @@ export function PastWeeks({ station, header }: { station: StationDetail; header:
         />
       )}
       header={header}
-      empty={<Notice icon={CalendarDays} title="No past weeks yet" message="Every Monday, the finished leaderboard moves here." />}
+      empty={
+        <Notice
+          icon={CalendarDays}
+          title="No past weeks yet"
+          message="Every Monday, the finished leaderboard moves here."
+        />
+      }
     />
   );
 }

@@ -11,10 +11,24 @@ export function RenameForm({ station }: { station: StationDetail }): ReactNode {
   const now = useNow();
   const { renameUntil } = station;
   return (
-    <Screen title="Rename station" footer={<Button label="Save name" busy={form.isSaving} disabled={renameUntil === null} onPress={form.save} />}>
+    <Screen
+      title="Rename station"
+      footer={
+        <Button
+          label="Save name"
+          busy={form.isSaving}
+          disabled={renameUntil === null}
+          onPress={form.save}
+        />
+      }
+    >
       <StationNameField
         form={form}
-        hint={renameUntil === null ? RENAME_RULE : `The name becomes final in ${formatWait(renameUntil - now)}.`}
+        hint={
+          renameUntil === null
+            ? RENAME_RULE
+            : `The name becomes final in ${formatWait(renameUntil - now)}.`
+        }
       />
     </Screen>
   );

@@ -17,5 +17,11 @@ export function RunnerDot(): ReactNode {
 
 const styles = StyleSheet.create({
   halo: { ...DOT_SIZE, padding: 5, borderRadius: radius.round, backgroundColor: `${BLUE}2E` },
-  dot: { flex: 1, borderRadius: radius.round, borderWidth: 3, borderColor: 'white', backgroundColor: BLUE },
+  dot: {
+    flex: 1,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: 'white',
+    backgroundColor: BLUE,
+  },
 });

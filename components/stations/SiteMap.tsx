@@ -28,8 +28,15 @@ export function SiteMap({ runner, pin, onMovePin, inTheWay }: SiteMapProps): Rea
   const view = useMemo(
     () =>
       framed
-        ? { camera: { fit: [runner, framed].flatMap((place) => ringAround(place, 2 * PIN_REACH_M)) } }
-        : { camera: { center: runner, radiusM: 1.6 * PIN_REACH_M }, lines: [ringAround(runner, PIN_REACH_M)] },
+        ? {
+            camera: {
+              fit: [runner, framed].flatMap((place) => ringAround(place, 2 * PIN_REACH_M)),
+            },
+          }
+        : {
+            camera: { center: runner, radiusM: 1.6 * PIN_REACH_M },
+            lines: [ringAround(runner, PIN_REACH_M)],
+          },
     [runner, framed],
   );
   const markers = [
@@ -46,5 +53,12 @@ export function SiteMap({ runner, pin, onMovePin, inTheWay }: SiteMapProps): Rea
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flexGrow: 1, minHeight: 180, overflow: 'hidden', borderRadius: radius.card, borderWidth: BORDER_WIDTH, borderColor: colors.border },
+  frame: {
+    flexGrow: 1,
+    minHeight: 180,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+  },
 }));

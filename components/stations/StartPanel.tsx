@@ -18,7 +18,11 @@ export function StartPanel(banner: CheckInBannerProps): ReactNode {
 
   return (
     <Column gap="xs">
-      {hasOpenRun ? <ListRow icon={Footprints} title="You have a run open" /> : <CheckInBanner {...banner} />}
+      {hasOpenRun ? (
+        <ListRow icon={Footprints} title="You have a run open" />
+      ) : (
+        <CheckInBanner {...banner} />
+      )}
       <Button label={label} icon={Play} busy={isStarting} onPress={start} />
     </Column>
   );

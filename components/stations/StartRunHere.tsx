@@ -10,7 +10,13 @@ import { checkInOutlook } from '@/src/stations/checkInOutlook';
 import { askFirst } from '@/src/store/dialogStore';
 
 /** Starts a run like any other: where it starts decides its check-in, and this only says so first. */
-export function StartRunHere({ station, position }: { station: Station; position: Position | null }): ReactNode {
+export function StartRunHere({
+  station,
+  position,
+}: {
+  station: Station;
+  position: Position | null;
+}): ReactNode {
   const { start, label, isStarting, hasOpenRun } = useStartRun();
   const isLocked = useLocationAccess().access !== 'granted';
   // The lock is tall, so it leaves the room to the board until the runner wants to start.

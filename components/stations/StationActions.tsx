@@ -6,11 +6,25 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 
-export function StationActions({ station: { id, renameUntil } }: { station: StationDetail }): ReactNode {
+export function StationActions({
+  station: { id, renameUntil },
+}: {
+  station: StationDetail;
+}): ReactNode {
   return (
     <Row gap="sm">
-      {renameUntil !== null && <IconButton icon={Pencil} label="Rename station" onPress={() => router.navigate(`/stations/${id}/rename`)} />}
-      <IconButton icon={Flag} label="Report station" onPress={() => router.navigate(`/report?type=station&id=${id}`)} />
+      {renameUntil !== null && (
+        <IconButton
+          icon={Pencil}
+          label="Rename station"
+          onPress={() => router.navigate(`/stations/${id}/rename`)}
+        />
+      )}
+      <IconButton
+        icon={Flag}
+        label="Report station"
+        onPress={() => router.navigate(`/report?type=station&id=${id}`)}
+      />
     </Row>
   );
 }

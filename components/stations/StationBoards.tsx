@@ -28,7 +28,13 @@ export function StationBoards({ station }: { station: StationDetail }): ReactNod
       stationId={station.id}
       weekKey={station.thisWeek.weekKey}
       header={header}
-      empty={<Notice icon={Lightbulb} title="No runs yet this week" message={`Start a run within ${CHECK_IN_RADIUS_M} m of this station to light it up.`} />}
+      empty={
+        <Notice
+          icon={Lightbulb}
+          title="No runs yet this week"
+          message={`Start a run within ${CHECK_IN_RADIUS_M} m of this station to light it up.`}
+        />
+      }
     />
   );
 }

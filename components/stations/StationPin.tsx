@@ -31,7 +31,12 @@ export function StationPin({ runnerCount, runners = [] }: StationPinProps): Reac
           {runnerCount === undefined ? (
             <Lightbulb color={colors.onLamp} size={20} />
           ) : (
-            <Text variant="figureSmall" tone={isLit ? 'onLamp' : 'muted'} allowFontScaling={false} style={styles.count}>
+            <Text
+              variant="figureSmall"
+              tone={isLit ? 'onLamp' : 'muted'}
+              allowFontScaling={false}
+              style={styles.count}
+            >
               {formatNumber(runnerCount)}
             </Text>
           )}
@@ -67,5 +72,10 @@ const useStyles = themedStyles((colors) => ({
   lit: { borderColor: colors.onLamp, backgroundColor: colors.lamp },
   count: { fontSize: 16 },
   avatars: { position: 'absolute', bottom: 0, flexDirection: 'row' },
-  ring: { marginHorizontal: -2, padding: 2, borderRadius: radius.round, backgroundColor: colors.surface },
+  ring: {
+    marginHorizontal: -2,
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -15,7 +15,9 @@ export function StationSummary({ station }: { station: StationDetail }): ReactNo
     neighborhood,
     founder && `founded by ${founder === 'former' ? 'former runner' : founder.displayName}`,
     `resets in ${formatWait(resetsAt - now)}`,
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card>

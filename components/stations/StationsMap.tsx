@@ -26,19 +26,37 @@ export function StationsMap({ nearby, position, children }: StationsMapProps): R
   const now = useNow();
   const { camera, centerOn } = useMapCamera(nearby.center);
   const [cardHeight, setCardHeight] = useState(0);
-  const pins = useMemo(() => nearby.stations.map((station) => stationMarker(station, now)), [nearby.stations, now]);
+  const pins = useMemo(
+    () => nearby.stations.map((station) => stationMarker(station, now)),
+    [nearby.stations, now],
+  );
 
   return (
     <View style={styles.screen}>
       {camera && (
-        <StreetMap camera={camera} markers={position ? [runnerMarker(position), ...pins] : pins} bottomInset={cardHeight + space.lg} />
+        <StreetMap
+          camera={camera}
+          markers={position ? [runnerMarker(position), ...pins] : pins}
+          bottomInset={cardHeight + space.lg}
+        />
       )}
-      <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + space.md }]}>
+      <View
+        style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + space.md }]}
+      >
         <ConnectionBanner nearby={nearby} />
         {position && (
-          <IconButton icon={LocateFixed} label="Center the map on me" variant="floating" onPress={() => centerOn(position)} style={styles.recenter} />
+          <IconButton
+            icon={LocateFixed}
+            label="Center the map on me"
+            variant="floating"
+            onPress={() => centerOn(position)}
+            style={styles.recenter}
+          />
         )}
-        <Card onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)} style={styles.card}>
+        <Card
+          onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          style={styles.card}
+        >
           <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
         </Card>
       </View>

@@ -18,7 +18,8 @@ export function siteMarker(position: LatLon, label: string): MapMarker {
 
 export function stationMarker(station: NearbyStation, now: number): MapMarker {
   // A copy that has been offline since last week knows nothing of this one.
-  const { runnerCount, runners } = now < station.resetsAt ? station : { runnerCount: 0, runners: [] };
+  const { runnerCount, runners } =
+    now < station.resetsAt ? station : { runnerCount: 0, runners: [] };
   return {
     id: station.id,
     position: station,

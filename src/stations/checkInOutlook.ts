@@ -1,4 +1,10 @@
-import { CHECK_IN_RADIUS_M, formatKm, MAX_ACCURACY_M, metersBetween, type Station } from '@lamppost/core';
+import {
+  CHECK_IN_RADIUS_M,
+  formatKm,
+  MAX_ACCURACY_M,
+  metersBetween,
+  type Station,
+} from '@lamppost/core';
 import type { Position } from '@/src/location/usePosition';
 
 /** Whether a run's first fix would be taken from this position. */
@@ -13,7 +19,10 @@ export function formatAway(meters: number): string {
 }
 
 /** What a run that started here would do at the station, in the runner's words. */
-export function checkInOutlook(station: Station, position: Position): { checksIn: boolean; title: string; detail: string } {
+export function checkInOutlook(
+  station: Station,
+  position: Position,
+): { checksIn: boolean; title: string; detail: string } {
   const distanceM = metersBetween(position, station);
   if (distanceM > CHECK_IN_RADIUS_M) {
     // Rounding must not put the runner on the very line that they are told to cross.

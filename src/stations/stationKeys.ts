@@ -9,5 +9,9 @@ export const stationKeys = {
   preview: (pin: LatLon): QueryKey => ['stations', 'preview', pin],
   station: (id: string): QueryKey => ['stations', id],
   board: (id: string, week: string): QueryKey => [...stationKeys.station(id), 'board', week],
-  pastWeeks: (id: string, thisWeek: string): QueryKey => [...stationKeys.station(id), 'before', thisWeek],
+  pastWeeks: (id: string, thisWeek: string): QueryKey => [
+    ...stationKeys.station(id),
+    'before',
+    thisWeek,
+  ],
 };

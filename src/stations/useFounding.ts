@@ -1,4 +1,12 @@
-import { hasErrorCode, pinWithinReach, STATION_NAME_MAX, stationsApi, toPositionParam, type FoundingPreview, type LatLon } from '@lamppost/core';
+import {
+  hasErrorCode,
+  pinWithinReach,
+  STATION_NAME_MAX,
+  stationsApi,
+  toPositionParam,
+  type FoundingPreview,
+  type LatLon,
+} from '@lamppost/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -38,7 +46,9 @@ export function useFounding(runner: LatLon): Founding {
   });
 
   const form = useStationNameForm({
-    prefilled: Array.from(preview.data?.neighborhood ?? '').slice(0, STATION_NAME_MAX).join(''),
+    prefilled: Array.from(preview.data?.neighborhood ?? '')
+      .slice(0, STATION_NAME_MAX)
+      .join(''),
     async send(name) {
       try {
         return await api.call(stationsApi.found, { body: { ...pin, name } });

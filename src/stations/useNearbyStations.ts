@@ -1,4 +1,10 @@
-import { metersBetween, NEARBY_RADIUS_M, STATION_SPACING_M, type LatLon, type NearbyStation } from '@lamppost/core';
+import {
+  metersBetween,
+  NEARBY_RADIUS_M,
+  STATION_SPACING_M,
+  type LatLon,
+  type NearbyStation,
+} from '@lamppost/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useServices } from '@/src/hooks/useServices';
@@ -46,7 +52,8 @@ export function useNearbyStations(position: LatLon | null): NearbyStations {
         }
       : skipToken,
     staleTime: 0,
-    refetchInterval: ({ state: { data: nextReset = Infinity } }) => untilRollover(nextReset, devices.clock.now()),
+    refetchInterval: ({ state: { data: nextReset = Infinity } }) =>
+      untilRollover(nextReset, devices.clock.now()),
   });
 
   const searchedM = position && kept?.center ? metersBetween(position, kept.center) : Infinity;
@@ -55,6 +62,9 @@ export function useNearbyStations(position: LatLon | null): NearbyStations {
     stations: useMemo(() => around(kept, center), [kept, center]),
     coversRunner: searchedM <= NEARBY_RADIUS_M - STATION_SPACING_M,
     error,
-    refetch: useCallback(() => queryClient.invalidateQueries({ queryKey: stationKeys.nearby }), [queryClient]),
+    refetch: useCallback(
+      () => queryClient.invalidateQueries({ queryKey: stationKeys.nearby }),
+      [queryClient],
+    ),
   };
 }

@@ -1,4 +1,10 @@
-import { stationsApi, type Leaderboard, type Page, type StationDetail, type StationWeek } from '@lamppost/core';
+import {
+  stationsApi,
+  type Leaderboard,
+  type Page,
+  type StationDetail,
+  type StationWeek,
+} from '@lamppost/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { usePages, type Pages } from '@/src/hooks/usePages';
@@ -12,12 +18,16 @@ export function useStation(id: string): UseQueryResult<StationDetail> {
   const { api, queryClient, devices } = useServices();
   useLiveStations(
     [id],
-    useCallback(() => queryClient.invalidateQueries({ queryKey: stationKeys.station(id) }), [id, queryClient]),
+    useCallback(
+      () => queryClient.invalidateQueries({ queryKey: stationKeys.station(id) }),
+      [id, queryClient],
+    ),
   );
   return useQuery({
     queryKey: stationKeys.station(id),
     queryFn: () => api.call(stationsApi.detail, { params: { id } }),
-    refetchInterval: ({ state }) => untilRollover(state.data?.resetsAt ?? Infinity, devices.clock.now()),
+    refetchInterval: ({ state }) =>
+      untilRollover(state.data?.resetsAt ?? Infinity, devices.clock.now()),
   });
 }
 

@@ -31,7 +31,11 @@ export function useStationNameForm({ prefilled, send, onSaved }: Options): NameF
   const isSaving = saving.isPending || saving.isSuccess;
 
   usePreventRemove(name !== prefilled && name !== '' && !isSaving, ({ data }) => {
-    void askFirst({ title: 'Discard this name?', label: 'Discard', dismissLabel: 'Keep editing' }).then((agreed) => {
+    void askFirst({
+      title: 'Discard this name?',
+      label: 'Discard',
+      dismissLabel: 'Keep editing',
+    }).then((agreed) => {
       if (agreed) navigation.dispatch(data.action);
     });
   });

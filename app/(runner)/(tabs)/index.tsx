@@ -9,7 +9,10 @@ import { useNearbyStations } from '@/src/stations/useNearbyStations';
 export default function MapScreen(): ReactNode {
   const position = usePosition();
   const nearby = useNearbyStations(position);
-  useLiveStations(nearby.stations.map((station) => station.id), nearby.refetch);
+  useLiveStations(
+    nearby.stations.map((station) => station.id),
+    nearby.refetch,
+  );
   useOfflineMap(position);
 
   return (

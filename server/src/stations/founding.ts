@@ -76,10 +76,7 @@ export function renameStation(
     await holdRunner(tx, viewerId);
     const station = await readStation(ctx, tx, viewerId, stationId);
     if (station.renameUntil === null) {
-      throw new ApiError(
-        'forbidden',
-        RENAME_RULE,
-      );
+      throw new ApiError('forbidden', RENAME_RULE);
     }
     await tx.update(stations).set({ name }).where(eq(stations.id, stationId));
     const { weekKey } = station.thisWeek;
