@@ -1,4 +1,10 @@
-import { DAY_MS, stationsApi, type LatLon, type Leaderboard, type StationDetail } from '@lamppost/core';
+import {
+  DAY_MS,
+  stationsApi,
+  type LatLon,
+  type Leaderboard,
+  type StationDetail,
+} from '@lamppost/core';
 import type { Client } from '../server/client';
 import type { DevClock } from '../server/clock';
 

@@ -1,16 +1,11 @@
 import {
   CHECK_IN_RADIUS_M,
   formatKm,
-  MAX_ACCURACY_M,
+  isAccurate,
   metersBetween,
   type Station,
 } from '@lamppost/core';
 import type { Position } from '@/src/location/usePosition';
-
-/** Whether a run's first fix would be taken from this position. */
-export function isGpsReady(position: Position): boolean {
-  return position.accuracyM <= MAX_ACCURACY_M;
-}
 
 /** "80 m", or "1.2 km". */
 export function formatAway(meters: number): string {
@@ -36,6 +31,6 @@ export function checkInOutlook(
   return {
     checksIn: true,
     title: `Checks in at ${station.name}`,
-    detail: `${formatAway(distanceM)} away · ${isGpsReady(position) ? 'GPS ready' : 'GPS is still weak'}`,
+    detail: `${formatAway(distanceM)} away · ${isAccurate(position) ? 'GPS ready' : 'GPS is still weak'}`,
   };
 }

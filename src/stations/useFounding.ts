@@ -1,5 +1,6 @@
 import {
   hasErrorCode,
+  isAccurate,
   pinWithinReach,
   STATION_NAME_MAX,
   stationsApi,
@@ -13,7 +14,6 @@ import { useState } from 'react';
 import type { NameForm } from '@/src/account/useNameForm';
 import { useServices } from '@/src/hooks/useServices';
 import { usePosition } from '@/src/location/usePosition';
-import { isGpsReady } from './checkInOutlook';
 import { stationKeys } from './stationKeys';
 import { useSettledPosition } from './useSettledPosition';
 import { useStationNameForm } from './useStationNameForm';
@@ -23,7 +23,7 @@ const GPS_JITTER_M = 10;
 /** A pin stays for good, so it waits for a fix that a run would accept too. */
 export function useFounderPosition(): LatLon | null {
   const position = usePosition();
-  return useSettledPosition(position && isGpsReady(position) ? position : null, GPS_JITTER_M);
+  return useSettledPosition(position && isAccurate(position) ? position : null, GPS_JITTER_M);
 }
 
 interface Founding {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StartPanel } from '@/components/stations/StartPanel';
 import { StationsMap } from '@/components/stations/StationsMap';
 import { usePosition } from '@/src/location/usePosition';
-import { useOfflineMap } from '@/src/maps/useOfflineMap';
 import { useLiveStations } from '@/src/stations/useLiveStations';
 import { useNearbyStations } from '@/src/stations/useNearbyStations';
 
@@ -13,7 +12,6 @@ export default function MapScreen(): ReactNode {
     nearby.stations.map((station) => station.id),
     nearby.refetch,
   );
-  useOfflineMap(position);
 
   return (
     <StationsMap nearby={nearby} position={position}>

@@ -1,5 +1,17 @@
-import { DAY_MS, followingApi, HOUR_MS, movedBy, stationsApi, toPositionParam } from '@lamppost/core';
-import { boardSeenBy, foundStation, freshSite, stationSeenBy } from '@lamppost/dev/testing/stations';
+import {
+  DAY_MS,
+  followingApi,
+  HOUR_MS,
+  movedBy,
+  stationsApi,
+  toPositionParam,
+} from '@lamppost/core';
+import {
+  boardSeenBy,
+  foundStation,
+  freshSite,
+  stationSeenBy,
+} from '@lamppost/dev/testing/stations';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 import { afterAll, expect, test } from 'vitest';
@@ -12,19 +24,29 @@ const server = await startTestServer();
 afterAll(server.stop);
 const { ctx } = server;
 
-const setHidden = ({ id }, hidden) => transaction(ctx.db, (tx) => setStationHidden(ctx, tx, id, hidden));
-const preview = (runner, at) => runner.call(stationsApi.preview, { query: { at: toPositionParam(at) } });
-const rename = (runner, { id }, name) => runner.call(stationsApi.rename, { params: { id }, body: { name } });
-const outcomesOf = async (calls) => (await Promise.allSettled(calls)).map((result) => result.reason?.code ?? 'ok').sort();
+const setHidden = ({ id }, hidden) =>
+  transaction(ctx.db, (tx) => setStationHidden(ctx, tx, id, hidden));
+const preview = (runner, at) =>
+  runner.call(stationsApi.preview, { query: { at: toPositionParam(at) } });
+const rename = (runner, { id }, name) =>
+  runner.call(stationsApi.rename, { params: { id }, body: { name } });
+const outcomesOf = async (calls) =>
+  (await Promise.allSettled(calls)).map((result) => result.reason?.code ?? 'ok').sort();
 
 test('a station takes its neighborhood and time zone from where it stands', async () => {
   const jon = await server.signUp('Jon');
   const vaduz = { lat: 47.1392, lon: 9.5222 };
   expect(await preview(jon, vaduz)).toEqual({ neighborhood: 'Vaduz', inTheWay: null });
   expect(await foundStation(jon, '  Städtle   Corner ', vaduz)).toMatchObject({
-    name: 'Städtle Corner', neighborhood: 'Vaduz', timezone: 'Europe/Vaduz', founder: { displayName: 'Jon' },
+    name: 'Städtle Corner',
+    neighborhood: 'Vaduz',
+    timezone: 'Europe/Vaduz',
+    founder: { displayName: 'Jon' },
   });
-  expect(await foundStation(jon, 'South Bank', { lat: -27.48, lon: 153.02 })).toMatchObject({ neighborhood: null, timezone: 'Australia/Brisbane' });
+  expect(await foundStation(jon, 'South Bank', { lat: -27.48, lon: 153.02 })).toMatchObject({
+    neighborhood: null,
+    timezone: 'Australia/Brisbane',
+  });
 });
 
 test('a station within 300 m is in the way, and one just beyond is not', async () => {
@@ -38,9 +60,13 @@ test('a station within 300 m is in the way, and one just beyond is not', async (
 });
 
 test('of twenty founders at one spot, one succeeds', async () => {
-  const founders = await Promise.all(Array.from({ length: 20 }, (_, n) => server.signUp(`Founder ${n}`)));
+  const founders = await Promise.all(
+    Array.from({ length: 20 }, (_, n) => server.signUp(`Founder ${n}`)),
+  );
   const site = freshSite();
-  const outcomes = await outcomesOf(founders.map((founder, n) => foundStation(founder, 'Mine', movedBy(site, n, 0))));
+  const outcomes = await outcomesOf(
+    founders.map((founder, n) => foundStation(founder, 'Mine', movedBy(site, n, 0))),
+  );
   expect(outcomes).toEqual([...Array(19).fill('conflict'), 'ok']);
 });
 
@@ -49,7 +75,12 @@ test('a runner founds 3 stations in 7 days, also when asking all at once', async
   const found = () => foundStation(jon, 'Another', freshSite());
   await setHidden(await found(), true);
   await server.skip(2 * DAY_MS);
-  expect(await outcomesOf([found(), found(), found(), found()])).toEqual(['ok', 'ok', 'rateLimited', 'rateLimited']);
+  expect(await outcomesOf([found(), found(), found(), found()])).toEqual([
+    'ok',
+    'ok',
+    'rateLimited',
+    'rateLimited',
+  ]);
   await expect(found()).rejects.toThrow('You can found 3 stations in 7 days. Try again in 5 days.');
 
   await server.skip(5 * DAY_MS);
@@ -76,7 +107,10 @@ test('only the founder renames a station, and only for 24 hours', async () => {
   await rename(jon, station, '<b>100%</b> 🏃 ركن');
   await server.skip(0.1 * HOUR_MS);
   await expect(rename(jon, station, 'Too late')).rejects.toMatchObject({ code: 'forbidden' });
-  expect(await stationSeenBy(jon, station)).toMatchObject({ name: '<b>100%</b> 🏃 ركن', renameUntil: null });
+  expect(await stationSeenBy(jon, station)).toMatchObject({
+    name: '<b>100%</b> 🏃 ركن',
+    renameUntil: null,
+  });
 });
 
 test('the founder is left out across a block, and is a former runner once leaving or gone', async () => {
@@ -99,11 +133,17 @@ test('a hidden station takes no check-ins, blocks nothing, and returns only to a
   await setHidden(old, true);
 
   expect(await checkInAt(ctx.db, old, server.clock.now())).toBeNull();
-  expect(await jon.call(stationsApi.nearby, { query: { near: toPositionParam(old) } })).toEqual({ stations: [] });
-  expect(await outcomesOf([
-    stationSeenBy(jon, old), boardSeenBy(jon, old), rename(jon, old, 'Renamed'),
-    jon.call(stationsApi.pastWeeks, { params: { id: old.id }, query: {} }),
-  ])).toEqual(Array(4).fill('notFound'));
+  expect(await jon.call(stationsApi.nearby, { query: { near: toPositionParam(old) } })).toEqual({
+    stations: [],
+  });
+  expect(
+    await outcomesOf([
+      stationSeenBy(jon, old),
+      boardSeenBy(jon, old),
+      rename(jon, old, 'Renamed'),
+      jon.call(stationsApi.pastWeeks, { params: { id: old.id }, query: {} }),
+    ]),
+  ).toEqual(Array(4).fill('notFound'));
 
   const successor = await foundStation(jon, 'New', movedBy(old, 0, 50));
   await expect(setHidden(old, false)).rejects.toThrow('New is 50 m away.');

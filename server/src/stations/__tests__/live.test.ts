@@ -19,7 +19,9 @@ async function connect() {
   const heard = [];
   socket.onAny((...event) => heard.push(event));
   const stationRooms = () =>
-    [...(server.ctx.sockets.sockets.sockets.get(socket.id)?.rooms ?? [])].filter((room) => room.startsWith('station:'));
+    [...(server.ctx.sockets.sockets.sockets.get(socket.id)?.rooms ?? [])].filter((room) =>
+      room.startsWith('station:'),
+    );
   return { socket, heard, stationRooms };
 }
 
@@ -36,7 +38,11 @@ test('a station’s room hears of its counted runs, by station and week alone', 
   await mia.call(runsApi.remove, { params: { id } });
 
   const event = { stationId: station.id, weekKey: station.thisWeek.weekKey };
-  await eventually(() => [...heard].sort()).toEqual([['leaderboard:update', event], ['leaderboard:update', event], ['runner:active', event]]);
+  await eventually(() => [...heard].sort()).toEqual([
+    ['leaderboard:update', event],
+    ['leaderboard:update', event],
+    ['runner:active', event],
+  ]);
 });
 
 test('a socket joins only rooms with a valid id, up to the cap', async () => {
@@ -44,10 +50,13 @@ test('a socket joins only rooms with a valid id, up to the cap', async () => {
   const ids = Array.from({ length: MAX_WATCHED_STATIONS }, () => randomUUID());
   const [pastTheCap, afterLeaving] = [randomUUID(), randomUUID()];
 
-  for (const given of [null, 7, 'x', { id: 1 }, [randomUUID()], ...ids, pastTheCap]) socket.emit('station:join', given);
+  for (const given of [null, 7, 'x', { id: 1 }, [randomUUID()], ...ids, pastTheCap])
+    socket.emit('station:join', given);
   socket.emit('station:leave', null);
   socket.emit('station:leave', ids[0]);
   socket.emit('station:join', afterLeaving.toUpperCase());
 
-  await eventually(stationRooms).toEqual([...ids.slice(1), afterLeaving].map((id) => `station:${id}`));
+  await eventually(stationRooms).toEqual(
+    [...ids.slice(1), afterLeaving].map((id) => `station:${id}`),
+  );
 });

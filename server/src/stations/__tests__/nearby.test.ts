@@ -1,4 +1,10 @@
-import { metersBetween, movedBy, stationsApi, toPositionParam, wrapLongitude } from '@lamppost/core';
+import {
+  metersBetween,
+  movedBy,
+  stationsApi,
+  toPositionParam,
+  wrapLongitude,
+} from '@lamppost/core';
 import { foundStation, freshSite } from '@lamppost/dev/testing/stations';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import fc from 'fast-check';
@@ -10,10 +16,13 @@ const server = await startTestServer();
 afterAll(server.stop);
 const viewer = await server.signUp('Viewer');
 
-const place = async (name, position) => foundStation(await server.signUp('Founder'), name, position);
+const place = async (name, position) =>
+  foundStation(await server.signUp('Founder'), name, position);
 const nearby = (near) => viewer.call(stationsApi.nearby, { query: { near } });
-const namesNear = async (position) => (await nearby(toPositionParam(position))).stations.map(({ name }) => name);
-const checkIn = async (position) => (await checkInAt(server.ctx.db, position, server.clock.now()))?.stationId;
+const namesNear = async (position) =>
+  (await nearby(toPositionParam(position))).stations.map(({ name }) => name);
+const checkIn = async (position) =>
+  (await checkInAt(server.ctx.db, position, server.clock.now()))?.stationId;
 
 test('stations within 5 km come nearest first, and runs check in within 100 m', async () => {
   const here = freshSite();
@@ -39,20 +48,32 @@ test.each([
 });
 
 test('the search box holds every point of its circle', () => {
-  const degrees = (limit) => fc.integer({ min: -limit * 1e4, max: limit * 1e4 }).map((n) => n / 1e4);
+  const degrees = (limit) =>
+    fc.integer({ min: -limit * 1e4, max: limit * 1e4 }).map((n) => n / 1e4);
   fc.assert(
     fc.property(degrees(90), degrees(180), degrees(0.1), degrees(2), (lat, lon, north, east) => {
-      const point = { lat: Math.max(-90, Math.min(90, lat + north)), lon: wrapLongitude(lon + east) };
+      const point = {
+        lat: Math.max(-90, Math.min(90, lat + north)),
+        lon: wrapLongitude(lon + east),
+      };
       const box = boxAround({ lat, lon }, metersBetween({ lat, lon }, point));
-      return box.south <= point.lat && point.lat <= box.north && box.west <= point.lon && point.lon <= box.east;
+      return (
+        box.south <= point.lat &&
+        point.lat <= box.north &&
+        box.west <= point.lon &&
+        point.lon <= box.east
+      );
     }),
     { numRuns: 2000 },
   );
 });
 
-test.each(['', '47.1', '47.1,', '91,0', '0,181', 'north,east', '1.2.3,4', '1e999,0', '47,1,9,5'])('near=%s is refused with the form to use', async (near) => {
-  await expect(nearby(near)).rejects.toThrow('latitude,longitude');
-});
+test.each(['', '47.1', '47.1,', '91,0', '0,181', 'north,east', '1.2.3,4', '1e999,0', '47,1,9,5'])(
+  'near=%s is refused with the form to use',
+  async (near) => {
+    await expect(nearby(near)).rejects.toThrow('latitude,longitude');
+  },
+);
 
 test('a position may have spaces and exponents, and is never logged', async () => {
   await place('Null Island', { lat: 0, lon: 0 });

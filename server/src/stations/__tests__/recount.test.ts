@@ -35,25 +35,36 @@ async function expectTotalsToEqualRuns() {
       `select station_id, sum(credited_m) from ${counted} group by 1`,
     ],
   ]) {
-    expect(await server.query(`(${stored} except ${fresh}) union all (${fresh} except ${stored})`)).toEqual([]);
+    expect(
+      await server.query(`(${stored} except ${fresh}) union all (${fresh} except ${stored})`),
+    ).toEqual([]);
   }
 }
 
 test('totals equal the runs after concurrent saves, deletes, hides and suspensions', async () => {
-  const runners = await Promise.all(['Mia', 'Jon', 'Ada', 'Leo', 'Eva'].map((name) => server.signUp(name)));
-  const stations = await Promise.all([1, 2, 3].map(() => foundStation(runners[0], 'Corner', freshSite())));
+  const runners = await Promise.all(
+    ['Mia', 'Jon', 'Ada', 'Leo', 'Eva'].map((name) => server.signUp(name)),
+  );
+  const stations = await Promise.all(
+    [1, 2, 3].map(() => foundStation(runners[0], 'Corner', freshSite())),
+  );
   const saved = [];
   let endedAt = server.clock.now();
 
   async function save(runner, from) {
     endedAt -= 3 * HOUR_MS;
-    saved.push({ runner, id: (await saveRun(server, runner, { from, endedAt, distanceM: 1000 })).id });
+    saved.push({
+      runner,
+      id: (await saveRun(server, runner, { from, endedAt, distanceM: 1000 })).id,
+    });
   }
   const pick = (list, n) => list[n % list.length];
-  const hide = (n, hidden) => transaction(ctx.db, (tx) => setRunHidden(ctx, tx, pick(saved, n).id, hidden));
+  const hide = (n, hidden) =>
+    transaction(ctx.db, (tx) => setRunHidden(ctx, tx, pick(saved, n).id, hidden));
   const actions = {
     save: (n) => save(pick(runners, n), pick(stations, n)),
-    remove: (n) => pick(saved, n).runner.call(runsApi.remove, { params: { id: pick(saved, n).id } }),
+    remove: (n) =>
+      pick(saved, n).runner.call(runsApi.remove, { params: { id: pick(saved, n).id } }),
     hide: (n) => hide(n, true),
     restore: (n) => hide(n, false),
     presence: (n) => setPresent(pick(runners, n), n % 3 > 0),
@@ -76,7 +87,11 @@ test('totals equal the runs after concurrent saves, deletes, hides and suspensio
 test('a runner with 2,000 runs is recounted in five statements, with one event a station', async () => {
   const mia = await server.signUp('Mia');
   const station = await foundStation(mia, 'Corner', freshSite());
-  const { id } = await saveRun(server, mia, { from: station, distanceM: 1000, endedAt: server.clock.now() - DAY_MS });
+  const { id } = await saveRun(server, mia, {
+    from: station,
+    distanceM: 1000,
+    endedAt: server.clock.now() - DAY_MS,
+  });
   await server.query(
     `insert into runs select copy.* from runs, generate_series(1, 1999) n,
       lateral (select started_at - n * interval '1 day' as day) earlier,

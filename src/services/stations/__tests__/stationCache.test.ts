@@ -5,7 +5,12 @@ import { createStationCache } from '../stationCache';
 
 const home = { lat: 47.14, lon: 9.52 };
 const away = { lat: 48.2, lon: 16.37 };
-const station = (name, position) => ({ id: name, name, ...position, runners: [{ displayName: 'Jon' }] });
+const station = (name, position) => ({
+  id: name,
+  name,
+  ...position,
+  runners: [{ displayName: 'Jon' }],
+});
 
 function newPhone() {
   const api = { call: jest.fn() };
@@ -24,11 +29,17 @@ function newPhone() {
 
 test('an answer replaces its own area, and earlier areas stay without their runners', async () => {
   const phone = newPhone();
-  await phone.refresh(home, [station('Corner', home), station('Since hidden', movedBy(home, 900, 0))]);
+  await phone.refresh(home, [
+    station('Corner', home),
+    station('Since hidden', movedBy(home, 900, 0)),
+  ]);
   await phone.refresh(home, [station('Renamed', home)]);
   await phone.refresh(away, [station('Prater', away)]);
 
-  expect(await phone.known('mia')).toEqual([station('Prater', away), { ...station('Renamed', home), runners: [] }]);
+  expect(await phone.known('mia')).toEqual([
+    station('Prater', away),
+    { ...station('Renamed', home), runners: [] },
+  ]);
   expect(await phone.known('ada')).toEqual([]);
 });
 

@@ -4,7 +4,11 @@ jest.useFakeTimers();
 
 function newWatch() {
   const listeners = {};
-  const socket = { connected: true, emit: jest.fn(), on: (event, listener) => (listeners[event] = listener) };
+  const socket = {
+    connected: true,
+    emit: jest.fn(),
+    on: (event, listener) => (listeners[event] = listener),
+  };
   return { socket, listeners, watch: createStationWatch({ socket }), onStale: jest.fn() };
 }
 
@@ -13,7 +17,11 @@ test('a room is left only when its last watcher goes', () => {
   const stopMap = watch(['a', 'b'], onStale);
   watch(['a'], onStale);
   stopMap();
-  expect(socket.emit.mock.calls).toEqual([['station:join', 'a'], ['station:join', 'b'], ['station:leave', 'b']]);
+  expect(socket.emit.mock.calls).toEqual([
+    ['station:join', 'a'],
+    ['station:join', 'b'],
+    ['station:leave', 'b'],
+  ]);
 });
 
 test('a burst of events makes one refetch, by those who watch that station', () => {
@@ -37,5 +45,8 @@ test('without a socket it polls, and after the drop it rejoins and refetches', (
   listeners.connect();
   jest.advanceTimersByTime(61_000);
   expect(onStale).toHaveBeenCalledTimes(3);
-  expect(socket.emit.mock.calls).toEqual([['station:join', 'a'], ['station:join', 'a']]);
+  expect(socket.emit.mock.calls).toEqual([
+    ['station:join', 'a'],
+    ['station:join', 'a'],
+  ]);
 });
