@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Database, Queryable, Transaction } from '../db/database';
@@ -27,8 +28,15 @@ const asBossDb = (db: Queryable): PgBoss.Db => ({
 });
 
 export function createJobQueue(database: Database, log: Log): JobQueue {
+  const ownQueries = new Set<Promise<unknown>>();
   const boss = new PgBoss({
-    db: asBossDb(database),
+    db: {
+      executeSql(text, values) {
+        const query = database.$client.query(text, values);
+        ownQueries.add(query);
+        return query.finally(() => ownQueries.delete(query));
+      },
+    },
     schedule: false,
     maintenanceIntervalSeconds: 15,
     deleteAfterHours: 12,
@@ -83,6 +91,12 @@ export function createJobQueue(database: Database, log: Log): JobQueue {
       }
     },
 
-    stop: () => boss.stop({ graceful: true, wait: true }),
+    // pg-boss waits for the jobs that it has fetched, but not for one that it is just fetching.
+    async stop() {
+      await Promise.all([...workerIds.keys()].map((name) => boss.offWork(name)));
+      await Promise.allSettled(ownQueries);
+      await setImmediate();
+      await boss.stop({ graceful: true, wait: true });
+    },
   };
 }
