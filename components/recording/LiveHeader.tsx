@@ -25,9 +25,9 @@ interface LiveHeaderProps {
 }
 
 function CheckInChip({ run, figures }: LiveHeaderProps): ReactNode {
-  const station = useCheckIn(run, figures.checkInFix);
-  if (station) return <Chip icon={MapPin} tone="accent" label={station.name} />;
-  if (figures.checkInOpen || station === undefined)
+  const checkIn = useCheckIn(run, figures.checkInFix);
+  if (checkIn?.station) return <Chip icon={MapPin} tone="accent" label={checkIn.station.name} />;
+  if (figures.checkInOpen || !checkIn)
     return <Chip icon={MapPin} tone="muted" label="Checking in…" />;
   return <Chip icon={MapPinOff} tone="muted" label="No station" />;
 }

@@ -5,18 +5,20 @@ import { Banner } from '@/components/ui/Banner';
 import { useCheckIn } from '@/src/runs/useCheckIn';
 import type { OpenRun } from '@/src/services/runs/recording';
 
+const MAY_CHECK_IN = 'If this run started at a station, it checks in there when it uploads.';
+
 /** Where the run will count, or why it will not. */
 export function RunVerdict({ run, analysis }: { run: OpenRun; analysis: RunAnalysis }): ReactNode {
-  const station = useCheckIn(run, analysis.checkInFix);
+  const checkIn = useCheckIn(run, analysis.checkInFix);
   const reason = whyIneligible(analysis);
-  if (reason !== null || station === null)
-    return <Banner text={UNCOUNTED_SENTENCES[reason ?? 'noStation']} />;
+  if (reason !== null) return <Banner text={UNCOUNTED_SENTENCES[reason]} />;
+  if (!checkIn) return null;
+  const { station, isCertain } = checkIn;
+  if (!station) return <Banner text={isCertain ? UNCOUNTED_SENTENCES.noStation : MAY_CHECK_IN} />;
   return (
-    station && (
-      <Banner
-        icon={MapPin}
-        text={`Saving adds ${formatKm(analysis.distanceM)} km to ${station.name}.`}
-      />
-    )
+    <Banner
+      icon={MapPin}
+      text={`Saving adds ${formatKm(analysis.distanceM)} km to ${station.name}.`}
+    />
   );
 }

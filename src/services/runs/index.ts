@@ -1,14 +1,8 @@
-import {
-  CHECK_IN_RADIUS_M,
-  nearestWithin,
-  parseOrRefuse,
-  runFormSchema,
-  type LatLon,
-  type Visibility,
-} from '@lamppost/core';
+import { parseOrRefuse, runFormSchema, type LatLon, type Visibility } from '@lamppost/core';
 import { createJournal } from '@/src/db/journal';
 import type { Basics } from '../basics';
-import type { CachedStation, StationCache } from '../stations/stationCache';
+import type { StationCache } from '../stations/stationCache';
+import { expectedCheckIn, type ExpectedCheckIn } from './expectedCheckIn';
 import { createRecorder, type Recorder } from './recorder';
 import { createUploadQueue, type UploadQueue } from './uploadQueue';
 
@@ -20,13 +14,12 @@ export interface RunServices {
   /** Resolves to the run's id once it is safe on the phone. The upload follows by itself. */
   saveRun: (typed: { title: string; visibility: Visibility | null }) => Promise<string>;
   lastVisibility: (accountId: string) => Promise<Visibility | null>;
-  /** Where the phone expects a run from here to check in. The server has the last word. */
-  expectedStation: (accountId: string, start: LatLon) => Promise<CachedStation | null>;
+  checkInFrom: (accountId: string, start: LatLon) => Promise<ExpectedCheckIn>;
 }
 
 export function createRunServices(
   basics: Basics<'clock' | 'randomId' | 'online' | 'foreground' | 'location' | 'openDatabase'>,
-  stations: Pick<StationCache, 'known'>,
+  stations: StationCache,
 ): RunServices {
   const { devices, storage } = basics;
   const journal = createJournal(devices);
@@ -51,7 +44,6 @@ export function createRunServices(
     lastVisibility: async (accountId) =>
       (await storage.read<Visibility>(accountId, LAST_VISIBILITY)) ?? null,
 
-    expectedStation: async (accountId, start) =>
-      nearestWithin(await stations.known(accountId), start, CHECK_IN_RADIUS_M)?.place ?? null,
+    checkInFrom: async (accountId, start) => expectedCheckIn(await stations.read(accountId), start),
   };
 }
