@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { OwnProfile } from '@/components/profile/OwnProfile';
 
 export default function ProfileScreen(): ReactNode {
-  return (
-    <Screen isTab title="Profile">
-      {null}
-    </Screen>
-  );
+  return <OwnProfile isTab />;
 }

@@ -1,3 +1,4 @@
 export * from './notificationMessage';
+export * from './relationship';
 export * from './searchKeys';
 export * from './searchText';

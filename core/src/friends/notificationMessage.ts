@@ -8,7 +8,8 @@ export interface NotificationSubject {
   runId: string | null;
 }
 
-const WORDING: Record<NotificationKind, string> = {
+/** Follows the name of the runner who did it, where there is one. */
+export const NOTIFICATION_WORDING: Record<NotificationKind, string> = {
   follow: 'started following you',
   request: 'asked to follow you',
   approval: 'approved your request',
@@ -21,9 +22,9 @@ const WORDING: Record<NotificationKind, string> = {
 
 /** What a notification says and opens, in the inbox and as a push. */
 export function notificationMessage({ kind, actor, runId }: NotificationSubject): PushMessage {
-  if (!actor) return { text: WORDING[kind], path: '/settings' };
+  if (!actor) return { text: NOTIFICATION_WORDING[kind], path: '/settings/discovery' };
   return {
-    text: `${actor.displayName} ${WORDING[kind]}`,
+    text: `${actor.displayName} ${NOTIFICATION_WORDING[kind]}`,
     path: runId === null ? `/runners/${actor.id}` : `/runs/${runId}`,
   };
 }

@@ -34,6 +34,7 @@ const selectSuggestions = statement<
       select id, count(*) as weight, min(station_name) as station_name from reasons join users using (id)
       where id <> ${viewerId} and ${runnerListed(viewerId)}
         and ${followState(viewerId, sql`users.id`)} = 'none' and not ${hasMuted(viewerId, sql`users.id`)}
+        and not exists (select from contact_dismissals where user_id = ${viewerId} and dismissed_id = users.id)
       group by id order by weight desc, id limit ${MOST_SUGGESTIONS}
     )
     select ${introducedColumns(viewerId)}, station_name as "stationName"

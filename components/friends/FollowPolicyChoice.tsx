@@ -1,0 +1,24 @@
+import type { FollowPolicy } from '@lamppost/core';
+import type { ReactNode } from 'react';
+import { ChoiceGroup, type Choice } from '@/components/ui/ChoiceGroup';
+import { useFollowPolicy } from '@/src/friends/following/useFollowPolicy';
+
+const CHOICES: Choice<FollowPolicy>[] = [
+  {
+    value: 'anyone',
+    label: 'Anyone',
+    detail: 'Any runner can follow you, and then sees the runs that you share with followers.',
+  },
+  {
+    value: 'approved',
+    label: 'Only people I approve',
+    detail: 'Runners ask first. Only followers see your follower and following lists.',
+  },
+];
+
+export function FollowPolicyChoice(): ReactNode {
+  const [policy, setPolicy] = useFollowPolicy();
+  return (
+    <ChoiceGroup label="Who can follow you" choices={CHOICES} value={policy} onChange={setPolicy} />
+  );
+}

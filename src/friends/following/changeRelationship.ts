@@ -1,0 +1,60 @@
+import { followingApi, type FollowState } from '@lamppost/core';
+import { MutationObserver, type Query, type QueryClient } from '@tanstack/react-query';
+import type { Api } from '@/src/services/api';
+import { applyChange, type Change } from './applyChange';
+import { SOCIAL_TOPICS } from './keys';
+
+export const CHANGES_KEY = ['relationship'];
+
+/** Refetching these would pull a row from under the finger that may want to tap it again. */
+const KEPT_IN_PLACE: unknown[] = ['following', 'search', 'suggestions'];
+
+const isSocial = ({ queryKey }: Query): boolean => SOCIAL_TOPICS.includes(queryKey[0]);
+
+export function refreshSocialData(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ predicate: isSocial });
+}
+
+async function send(
+  api: Api,
+  { viewerId: asAccount, runnerId, action }: Change,
+): Promise<FollowState | undefined> {
+  if (action !== 'follow')
+    return api.call(followingApi[action], { params: { id: runnerId }, asAccount });
+  return (await api.call(followingApi.follow, { body: { runnerId }, asAccount })).outgoing;
+}
+
+function confirm(queryClient: QueryClient, change: Change): void {
+  for (const query of queryClient.getQueryCache().findAll({ predicate: isSocial })) {
+    const patch = (): void => {
+      const data = applyChange(query.queryKey, query.state.data, change);
+      if (data !== query.state.data) query.setState({ data });
+    };
+    patch();
+    // An answer that is on its way may be older than the change.
+    if (query.state.fetchStatus === 'fetching') query.promise?.then(patch, () => undefined);
+    query.invalidate();
+  }
+  void queryClient.invalidateQueries({
+    predicate: (query) => isSocial(query) && !KEPT_IN_PLACE.includes(query.queryKey[1]),
+  });
+}
+
+/**
+ * Sends the taps on one runner in turn. Until the server confirms one, it is only laid over the
+ * cached data, so a failure has nothing to undo.
+ */
+export async function changeRelationship(
+  api: Api,
+  queryClient: QueryClient,
+  change: Change,
+): Promise<void> {
+  await new MutationObserver(queryClient, {
+    mutationKey: CHANGES_KEY,
+    scope: { id: `relationship ${change.runnerId}` },
+    mutationFn: (sent: Change) => send(api, sent),
+    onSuccess: (answer) => confirm(queryClient, { ...change, answer }),
+    // The runner may be gone, or only the answer may have been lost.
+    onError: () => refreshSocialData(queryClient),
+  }).mutate(change);
+}
