@@ -3,6 +3,7 @@ import type { Devices } from '@/src/devices';
 import type { PushGateway } from '@/src/devices/push';
 import { createBasics, type Basics } from './basics';
 import { createContactSync, type ContactSync } from './contacts/contactSync';
+import { createOfflineMap, type OfflineMap } from './maps/offlineMap';
 import { onOpportunity } from './opportunities';
 import { createQueryCache } from './queryCache';
 import { createRealtime, type Realtime } from './realtime';
@@ -17,6 +18,7 @@ export interface Services extends Basics, RunServices {
   stationCache: StationCache;
   watchStations: WatchStations;
   contactSync: ContactSync;
+  offlineMap: OfflineMap;
 }
 
 /** Called once by an entry, outside React, since a headless start has no React tree. */
@@ -33,6 +35,7 @@ export function startServices(devices: Devices): Services {
     realtime,
     push: devices.createPushGateway(realtime.onPush),
     stationCache,
+    offlineMap: createOfflineMap(basics),
     watchStations: createStationWatch(realtime),
     contactSync: createContactSync(basics),
   };
