@@ -68,14 +68,14 @@ export function toStoredTrack(track: Track): z.input<typeof storedTrackSchema> {
     startedAt,
     endedAt: Math.round(track.endedAt),
     autoPause: track.autoPause,
-    pauses: track.pauses.map(({ from, to }) => [since(from), since(to)]),
+    pauses: track.pauses.map(({ from, to }) => [since(from), since(Math.min(to, track.endedAt))]),
     fixes: track.fixes.map(({ t, lat, lon, altM, accuracyM }) => [
       since(t),
       rounded(lat, 1e7),
       rounded(lon, 1e7),
       altM === null ? null : rounded(altM, 100),
       // Rounding down could make a fix pass that the phone left out.
-      Math.ceil(accuracyM),
+      Number.isFinite(accuracyM) ? Math.ceil(accuracyM) : 0,
     ]),
     heartRate: track.heartRate.map(({ t, bpm }) => [since(t), bpm]),
     steps: track.steps.map(({ t, total }) => [since(t), total]),
