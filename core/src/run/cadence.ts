@@ -7,8 +7,8 @@ import type { StepSample } from './track';
 const WINDOW_S = 15;
 const MIN_COUNTED_S = 5;
 const HUMAN_SPM = { min: 30, max: 250 };
-/** More than a window holds, also from a phone that reports every step. */
-const LIVE_SAMPLES = 100;
+/** More than anyone takes within a window. */
+const RECENT_STEPS = 100;
 
 /** Steps per minute between two moving times, over 15 s at least. Null if none were counted. */
 export type Cadence = (fromS: number, toS: number) => number | null;
@@ -59,6 +59,10 @@ export function cadenceOf(samples: readonly StepSample[], moving: Stopwatch): Ca
 
 /** Steps per minute over the 15 s up to `now`, from the run's samples in order of time. */
 export function liveCadence(samples: readonly StepSample[], now: number): number | null {
-  const nowS = now / SECOND_MS;
-  return cadenceOf(samples.slice(-LIVE_SAMPLES), createStopwatch(0, []))(nowS - WINDOW_S, nowS);
+  const recentFrom = (sample?: StepSample): number =>
+    countWhile(samples, ({ total }) => total < (sample?.total ?? 0) - RECENT_STEPS);
+  // The recent steps may begin with a jump, which only the ones before it can place in time.
+  const beforeRecent = samples[recentFrom(samples.at(-1)) - 1];
+  const cadence = cadenceOf(samples.slice(recentFrom(beforeRecent)), createStopwatch(0, []));
+  return cadence(now / SECOND_MS - WINDOW_S, now / SECOND_MS);
 }

@@ -20,6 +20,8 @@ export function runViewColumns(viewer: RunnerId, runs = 'runs', users = 'users')
   const run = sql.identifier(runs);
   const count = (column: string): SQL =>
     sql`coalesce((select _n.${sql.identifier(column)} from reaction_counts _n where _n.run_id = ${run}.id), 0)`;
+  // As "exists", the planner would read all of the viewer's cheers for each page.
+  const ownCheer = sql`(select true from cheers _c where _c.run_id = ${run}.id and _c.user_id = ${viewer})`;
   return sql`
     ${run}.id, ${run}.title, ${run}.visibility, ${run}.hidden,
     ${run}.started_at as "startedAt",
@@ -33,7 +35,7 @@ export function runViewColumns(viewer: RunnerId, runs = 'runs', users = 'users')
     to_json(${safelyMasked(sql`${run}.sketch`, runs, users)}) as sketch,
     ${count('cheer_count')} as "cheerCount",
     ${count('comment_count')} as "commentCount",
-    exists (select from cheers _c where _c.run_id = ${run}.id and _c.user_id = ${viewer}) as cheered`;
+    ${ownCheer} is not null as cheered`;
 }
 
 export function toRunView<Row extends RunViewRow>(row: Row): Row & RunView {
