@@ -33,7 +33,11 @@ function altitudeAt({ lat, lon }: LatLon): number {
 export function recordAlong(line: LatLon[], effort: Effort, dice: Dice): Track {
   const { startedAt } = effort;
   const flatMps = 1000 / effort.paceSPerKm;
-  const [easyBpm, easySpm, mood] = [dice.between(135, 155), dice.between(160, 176), dice.between(0, 6)];
+  const [easyBpm, easySpm, mood] = [
+    dice.between(135, 155),
+    dice.between(160, 176),
+    dice.between(0, 6),
+  ];
   const samples: (Fix & { bpm: number; total: number })[] = [];
   let [intoWayM, strain, bpm, total] = [0, 0, 95, 0];
 

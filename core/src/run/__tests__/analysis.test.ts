@@ -9,21 +9,49 @@ const RUN = { s: 200 };
 
 describe('distance and moving time', () => {
   test.each<[string, Part[], number, number]>([
-    ['a pause leaves out its time and its walk', [RUN, { s: 120, mps: 0.83, paused: true }, RUN], 1200, 400],
+    [
+      'a pause leaves out its time and its walk',
+      [RUN, { s: 120, mps: 0.83, paused: true }, RUN],
+      1200,
+      400,
+    ],
     ['movement never ends a manual pause', [RUN, { s: 60, paused: true }], 600, 200],
     ['a traffic light is left out whole', [RUN, { s: 60, mps: 0, jitterM: 0.2 }, RUN], 1200, 400],
     ['so is standing before Finish', [RUN, { s: 40, mps: 0 }], 600, 200],
     ['a short halt is no stop', [RUN, { s: 6, mps: 0 }, RUN], 1200, 406],
-    ['turning around is no stop', [{ s: 200, mps: 1.5 }, { s: 200, mps: 1.5, heading: Math.PI }], 600, 400],
+    [
+      'turning around is no stop',
+      [
+        { s: 200, mps: 1.5 },
+        { s: 200, mps: 1.5, heading: Math.PI },
+      ],
+      600,
+      400,
+    ],
     ['walking on ends a stop', [RUN, { s: 60, mps: 0 }, { s: 100, mps: 1.2 }], 720, 300],
     ['shuffling does not', [RUN, { s: 60, mps: 0 }, { s: 100, mps: 0.8 }], 600, 200],
     ['a tunnel is bridged', [RUN, { s: 60, silent: true }, { s: 140 }], 1200, 400],
     ['a longer gap keeps only the clock', [RUN, { s: 120, silent: true }, { s: 201 }], 1200, 521],
     ['a wild fix is dropped', [RUN, { s: 1, offM: 80 }, { s: 199 }], 1200, 400],
-    ['so is one that ends a tunnel', [RUN, { s: 60, silent: true }, { s: 2, offM: 400 }, { s: 138 }], 1200, 400],
-    ['and one from indoors', [RUN, { s: 598, mps: 0, silent: true }, { s: 1, mps: 0, offM: 3000 }, { s: 201 }], 1200, 1000],
+    [
+      'so is one that ends a tunnel',
+      [RUN, { s: 60, silent: true }, { s: 2, offM: 400 }, { s: 138 }],
+      1200,
+      400,
+    ],
+    [
+      'and one from indoors',
+      [RUN, { s: 598, mps: 0, silent: true }, { s: 1, mps: 0, offM: 3000 }, { s: 201 }],
+      1200,
+      1000,
+    ],
     ['bad first fixes are no anchor', [{ s: 5, mps: 0, offM: 900 }, { s: 201 }], 600, 206],
-    ['vague fixes are left out', [RUN, { s: 10, offM: 9, fix: { accuracyM: 31 } }, { s: 190 }], 1200, 400],
+    [
+      'vague fixes are left out',
+      [RUN, { s: 10, offM: 9, fix: { accuracyM: 31 } }, { s: 190 }],
+      1200,
+      400,
+    ],
     ['a run without GPS has only time', [{ s: 300, fix: { accuracyM: 0 } }], 0, 300],
   ])('%s', (_, parts, distanceM, movingTimeS) => {
     expect(analyze(...parts)).toMatchObject({ distanceM, movingTimeS });
@@ -104,7 +132,11 @@ test.each<[string, Part[], string | null]>([
   ['one split under 2:00', [{ s: 500, mps: 2 }, { s: 115, mps: 9 }, { s: 900 }], 'vehicle'],
   ['a minute on a train', [{ s: 400 }, { s: 60, mps: 25 }, { s: 400 }], 'vehicle'],
   ['a train during a pause', [{ s: 400 }, { s: 60, mps: 25, paused: true }, { s: 400 }], null],
-  ['GPS that jumps to and fro', [RUN, ...Array.from({ length: 90 }, (_, i) => ({ s: 1, offM: (i % 2) * 70 })), RUN], null],
+  [
+    'GPS that jumps to and fro',
+    [RUN, ...Array.from({ length: 90 }, (_, i) => ({ s: 1, offM: (i % 2) * 70 })), RUN],
+    null,
+  ],
 ])('eligibility of %s', (_, parts, reason) => {
   expect(whyIneligible(analyze(...parts))).toBe(reason);
 });

@@ -23,7 +23,10 @@ function nearestM(route: RouteSegments, place: LatLon) {
 }
 
 test('no line comes within the trim of either end, for any laps, trim, seed and place', () => {
-  const home = fc.record({ lat: fc.integer({ min: -80, max: 80 }), lon: fc.constantFrom(9.5, -70, 179.999) });
+  const home = fc.record({
+    lat: fc.integer({ min: -80, max: 80 }),
+    lon: fc.constantFrom(9.5, -70, 179.999),
+  });
   const side = fc.record({ heading: anyHeading, meters: fc.integer({ min: 0, max: 1400 }) });
   const sides = fc.array(side, { minLength: 1, maxLength: 6 });
   const zones = fc.record({ trimM: fc.integer({ min: 100, max: 500 }), seed: fc.uuid() });
@@ -31,7 +34,9 @@ test('no line comes within the trim of either end, for any laps, trim, seed and 
     fc.property(home, sides, fc.integer({ min: 2, max: 16 }), zones, (start, lap, length, zone) => {
       const corners: LatLon[] = [{ ...start }];
       for (const { heading, meters } of lap) {
-        corners.push(movedBy(corners.at(-1)!, meters * Math.sin(heading), meters * Math.cos(heading)));
+        corners.push(
+          movedBy(corners.at(-1)!, meters * Math.sin(heading), meters * Math.cos(heading)),
+        );
       }
       const line = Array.from({ length }, (_, index) => ({ ...corners[index % corners.length] }));
       const trueEnds = [line[0], line.at(-1)!];
@@ -73,11 +78,17 @@ const PAST_HOME = [{ s: 300 }, { ...BACK, s: 900 }];
 test.each<[string, Part[]]>([
   ['one far first fix', [{ s: 0, offM: 900 }, { s: 1, mps: 0 }, ...PAST_HOME]],
   ['many far first fixes', [{ s: 30, mps: 0, offM: 900 }, { s: 1, mps: 0 }, ...PAST_HOME]],
-  ['far first fixes and silence', [{ s: 5, mps: 0, offM: 500 }, { s: 60, mps: 0, silent: true }, { s: 1, mps: 0 }, ...PAST_HOME]],
+  [
+    'far first fixes and silence',
+    [{ s: 5, mps: 0, offM: 500 }, { s: 60, mps: 0, silent: true }, { s: 1, mps: 0 }, ...PAST_HOME],
+  ],
   ['a vague first minute', [{ s: 60, fix: { accuracyM: 65 } }, ...PAST_HOME]],
 ])('%s never leave the door unmasked, at either end', (_, parts) => {
   const track = trackOf(parts);
-  const mirrored = track.fixes.map((fix) => ({ ...fix, t: track.startedAt + track.endedAt - fix.t }));
+  const mirrored = track.fixes.map((fix) => ({
+    ...fix,
+    t: track.startedAt + track.endedAt - fix.t,
+  }));
   for (const fixes of [track.fixes, mirrored]) {
     const { routePublic } = maskRoute(analyzeTrack({ ...track, fixes }), ZONE);
     expect(routePublic).not.toEqual([]);

@@ -30,7 +30,12 @@ test('live equals batch, however late, often and out of order the fixes come', (
         meter.read(t);
       }
       const { distanceM, movingTimeS, elevGainM, checkInFix } = analyzeTrack(track);
-      expect(meter.read(track.endedAt)).toMatchObject({ distanceM, movingTimeS, elevGainM, checkInFix });
+      expect(meter.read(track.endedAt)).toMatchObject({
+        distanceM,
+        movingTimeS,
+        elevGainM,
+        checkInFix,
+      });
     }),
     { numRuns: 50 },
   );
@@ -72,9 +77,17 @@ test('auto-pause shows after 10 s of standing, and ends after 3 s of running', (
   const run = { s: 100 };
   expect(readAfter(run, { s: 7, mps: 0 })).toMatchObject({ paused: null, movingTimeS: 107 });
   const stop = { s: 10, mps: 0 };
-  expect(readAfter(run, stop)).toMatchObject({ paused: 'auto', movingTimeS: 100, currentPaceSPerKm: null });
+  expect(readAfter(run, stop)).toMatchObject({
+    paused: 'auto',
+    movingTimeS: 100,
+    currentPaceSPerKm: null,
+  });
   expect(readAfter(run, stop, { s: 2 })).toMatchObject({ paused: 'auto', distanceM: 300 });
-  expect(readAfter(run, stop, { s: 3 })).toMatchObject({ paused: null, distanceM: 309, movingTimeS: 103 });
+  expect(readAfter(run, stop, { s: 3 })).toMatchObject({
+    paused: null,
+    distanceM: 309,
+    movingTimeS: 103,
+  });
 });
 
 test('the current pace is that of the last 20 s', () => {
@@ -85,12 +98,20 @@ test('says how GPS is doing, and keeps the clock without it', () => {
   expect(readAfter({ s: 20, silent: true }).gps).toBe('searching');
   expect(readAfter({ s: 20 }).gps).toBe('good');
   expect(readAfter({ s: 20 }, { s: 20, fix: { accuracyM: 80 } }).gps).toBe('weak');
-  expect(readAfter({ s: 20 }, { s: 20, silent: true })).toMatchObject({ gps: 'lost', paused: null, movingTimeS: 40, currentPaceSPerKm: null });
+  expect(readAfter({ s: 20 }, { s: 20, silent: true })).toMatchObject({
+    gps: 'lost',
+    paused: null,
+    movingTimeS: 40,
+    currentPaceSPerKm: null,
+  });
 });
 
 test('checks in with the first accurate fix of the first minute', () => {
   const vague = (s: number) => ({ s, fix: { accuracyM: 31 } });
   expect(readAfter(vague(30))).toMatchObject({ checkInFix: null, checkInOpen: true });
-  expect(readAfter(vague(59), { s: 9 })).toMatchObject({ checkInFix: { t: at(60) }, checkInOpen: false });
+  expect(readAfter(vague(59), { s: 9 })).toMatchObject({
+    checkInFix: { t: at(60) },
+    checkInOpen: false,
+  });
   expect(readAfter(vague(60), { s: 9 })).toMatchObject({ checkInFix: null, checkInOpen: false });
 });

@@ -46,7 +46,12 @@ describe('cadence', () => {
     const run = analyzeTrack(trackOf([{ s: 600 }], { steps }));
     expect(run.avgCadenceSpm).toBe(180);
     expect(new Set(run.charts.cadence)).toEqual(new Set([180]));
-    expect(liveCadence(steps.filter(({ t }) => t <= at(402)), at(402))).toBe(180);
+    expect(
+      liveCadence(
+        steps.filter(({ t }) => t <= at(402)),
+        at(402),
+      ),
+    ).toBe(180);
   });
 
   test('leaves out the steps of a pause', () => {

@@ -9,7 +9,10 @@ const STORED_V1 = {
   endedAt: at(9),
   autoPause: true,
   pauses: [[2000, 3000]],
-  fixes: [[1000, 47.1234567, -9.5, 455.25, 5], [4000, 47.2, -9.6, null, 31]],
+  fixes: [
+    [1000, 47.1234567, -9.5, 455.25, 5],
+    [4000, 47.2, -9.6, null, 31],
+  ],
   heartRate: [[1000, 150]],
   steps: [[5000, 14]],
 };
@@ -35,7 +38,9 @@ test('version 1 is plain gzip, both ways', () => {
 
 test('a long run comes back whole', () => {
   const track = trackOf([{ s: 5000, jitterM: 1 }]);
-  expect(decodeTrack(encodeTrack(track)).fixes.map(({ t }) => t)).toEqual(track.fixes.map(({ t }) => t));
+  expect(decodeTrack(encodeTrack(track)).fixes.map(({ t }) => t)).toEqual(
+    track.fixes.map(({ t }) => t),
+  );
 });
 
 test('a phone’s quirks never make a track that the server refuses', () => {

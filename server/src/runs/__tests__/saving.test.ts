@@ -50,7 +50,9 @@ test('of overlapping runs sent at once, one counts and all are kept', async () =
   const { runner, from, totalM } = await runnerAtStation();
   const endedAt = server.clock.now();
   const saved = await Promise.all(
-    [0, 1, 2].map((minutes) => saveRun(server, runner, { from, endedAt: endedAt - minutes * MINUTE_MS })),
+    [0, 1, 2].map((minutes) =>
+      saveRun(server, runner, { from, endedAt: endedAt - minutes * MINUTE_MS }),
+    ),
   );
   expect(saved.map((run) => run.own?.uncounted).sort()).toEqual([null, 'overlap', 'overlap']);
   expect(await totalM()).toBe(2000);
@@ -58,7 +60,8 @@ test('of overlapping runs sent at once, one counts and all are kept', async () =
 
 test('a run that does not count is kept, with the reason', async () => {
   const { runner, from, totalM } = await runnerAtStation();
-  const reasonFor = async (plan: object) => (await saveRun(server, runner, { from, ...plan })).own?.uncounted;
+  const reasonFor = async (plan: object) =>
+    (await saveRun(server, runner, { from, ...plan })).own?.uncounted;
   expect(await reasonFor({ from: movedBy(from, 150, 0) })).toBe('noStation');
   expect(await reasonFor({ distanceM: 400 })).toBe('tooShort');
   expect(await reasonFor({ paceSPerKm: 140 })).toBe('vehicle');
@@ -72,7 +75,10 @@ test('a late retry does not bring a deleted run back', async () => {
   const { runner, totalM, body } = await runnerAtStation();
   const params = { id: body.id };
   await runner.call(runsApi.save, { body });
-  await Promise.all([runner.call(runsApi.remove, { params }), runner.call(runsApi.remove, { params })]);
+  await Promise.all([
+    runner.call(runsApi.remove, { params }),
+    runner.call(runsApi.remove, { params }),
+  ]);
   await expect(runner.call(runsApi.save, { body })).rejects.toEqual(notFound('run'));
   expect(await totalM()).toBe(0);
   expect(await server.query('select from run_details where run_id = $1', [body.id])).toEqual([]);
@@ -84,7 +90,9 @@ test('nobody else can save over, edit or delete a run', async () => {
   const params = { id: body.id };
   await runner.call(runsApi.save, { body });
   await expect(other.call(runsApi.save, { body })).rejects.toMatchObject({ code: 'conflict' });
-  await expect(other.call(runsApi.edit, { params, body: { title: 'Mine' } })).rejects.toEqual(notFound('run'));
+  await expect(other.call(runsApi.edit, { params, body: { title: 'Mine' } })).rejects.toEqual(
+    notFound('run'),
+  );
   await expect(other.call(runsApi.remove, { params })).rejects.toEqual(notFound('run'));
   expect(await runner.call(runsApi.detail, { params })).toMatchObject({ title: body.title });
 });
@@ -110,7 +118,10 @@ test('after concurrent saves, deletes, hides and restores, the station equals a 
   const left = await Promise.all(
     fates.map(async (fate, index) => {
       const owner = runners[index % runners.length];
-      const { id, distanceM } = await saveRun(server, owner, { from, distanceM: 1000 + 37 * index });
+      const { id, distanceM } = await saveRun(server, owner, {
+        from,
+        distanceM: 1000 + 37 * index,
+      });
       if (fate === 'hidden' || fate === 'restored') await hide(id, true);
       if (fate === 'restored') await hide(id, false);
       if (fate === 'deleted') await owner.call(runsApi.remove, { params: { id } });
@@ -119,17 +130,36 @@ test('after concurrent saves, deletes, hides and restores, the station equals a 
   );
 
   const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-  const byRunner = runners.map((_, own) => sum(left.filter((_, index) => index % runners.length === own)));
+  const byRunner = runners.map((_, own) =>
+    sum(left.filter((_, index) => index % runners.length === own)),
+  );
   const board = await boardSeenBy(runner, station);
-  expect(board.items.map((row) => row.distanceM)).toEqual(byRunner.filter(Boolean).sort((a, b) => b - a));
+  expect(board.items.map((row) => row.distanceM)).toEqual(
+    byRunner.filter(Boolean).sort((a, b) => b - a),
+  );
   expect(await totalM()).toBe(sum(left));
 });
 
 describe('bad input is refused by name and stores nothing', () => {
   const gzip = (content: string | Buffer) => gzipSync(content, { level: 1 }).toString('base64');
-  const empty = { version: 1, startedAt: 0, endedAt: 10 * DAY_MS, autoPause: true, pauses: [], fixes: [], heartRate: [], steps: [] };
+  const empty = {
+    version: 1,
+    startedAt: 0,
+    endedAt: 10 * DAY_MS,
+    autoPause: true,
+    pauses: [],
+    fixes: [],
+    heartRate: [],
+    steps: [],
+  };
   const blob = (changes: object) => gzip(JSON.stringify({ ...empty, ...changes }));
-  const farNorth = Array.from({ length: 1000 }, (_, step) => [step * 100_000, step / 100, 9, null, 5]);
+  const farNorth = Array.from({ length: 1000 }, (_, step) => [
+    step * 100_000,
+    step / 100,
+    9,
+    null,
+    5,
+  ]);
 
   test.each<[string, number, () => object]>([
     ['isn’t whole gzip data', 400, () => ({ track: 'not base64!' })],
@@ -137,7 +167,11 @@ describe('bad input is refused by name and stores nothing', () => {
     ['isn’t whole gzip data', 400, () => ({ track: blob({}).slice(0, 60) })],
     ['unpacks to more than 24 MB', 413, () => ({ track: gzip(Buffer.alloc(25e6, ' ')) })],
     ['The limit is 8 MB', 413, () => ({ track: 'A'.repeat(8e6) })],
-    ['more than 200,000 points', 413, () => ({ track: blob({ fixes: Array(200_001).fill([0, 47, 9, null, 5]) }) })],
+    [
+      'more than 200,000 points',
+      413,
+      () => ({ track: blob({ fixes: Array(200_001).fill([0, 47, 9, null, 5]) }) }),
+    ],
     ['impossible coordinates', 400, () => ({ track: blob({ fixes: [[0, 91, 9, null, 5]] }) })],
     ['impossible coordinates', 400, () => ({ track: blob({ fixes: [[0, 47, null, null, 5]] }) })],
     ['a part of it is missing', 400, () => ({ track: blob({ steps: undefined }) })],
@@ -150,9 +184,18 @@ describe('bad input is refused by name and stores nothing', () => {
     ['Choose who can see', 400, () => ({ visibility: undefined })],
   ])('%s', async (cause, status, fault) => {
     const runner = await server.signUp('Leo Sele');
-    const body = { id: randomUUID(), title: 'Run', visibility: 'public', track: blob({}), ...fault() };
+    const body = {
+      id: randomUUID(),
+      title: 'Run',
+      visibility: 'public',
+      track: blob({}),
+      ...fault(),
+    };
     const response = await runner.send(runsApi.save, { body });
-    expect([response.statusCode, response.json().error?.message]).toEqual([status, expect.stringContaining(cause)]);
+    expect([response.statusCode, response.json().error?.message]).toEqual([
+      status,
+      expect.stringContaining(cause),
+    ]);
     expect(await server.query('select from runs where user_id = $1', [runner.id])).toEqual([]);
   });
 
@@ -165,6 +208,11 @@ describe('bad input is refused by name and stores nothing', () => {
       heartRate: clean.fixes.map(({ t }) => ({ t, bpm: 1e12 })),
       steps: clean.fixes.map(({ t }, index) => ({ t, total: index * 1e12 })),
     };
-    expect(await saveRun(server, runner, { track })).toMatchObject({ distanceM: 2000, elevGainM: null, maxHr: null, avgCadenceSpm: null });
+    expect(await saveRun(server, runner, { track })).toMatchObject({
+      distanceM: 2000,
+      elevGainM: null,
+      maxHr: null,
+      avgCadenceSpm: null,
+    });
   });
 });

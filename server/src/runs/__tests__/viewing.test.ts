@@ -30,14 +30,18 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const detailOf = (viewer: RunnerClient, { id }: RunDetail) => viewer.call(runsApi.detail, { params: { id } });
+const detailOf = (viewer: RunnerClient, { id }: RunDetail) =>
+  viewer.call(runsApi.detail, { params: { id } });
 const runsOf = (viewer: RunnerClient, { id }: RunnerClient, cursor?: string) =>
   viewer.call(runsApi.ofRunner, { params: { id }, query: { cursor } });
 const weeksOf = async (viewer: RunnerClient, { id }: RunnerClient, timezone = 'UTC') =>
   (await viewer.call(runsApi.weeklyTotals, { params: { id }, query: { timezone } })).weeks;
 
 async function ownerAndFollower() {
-  const [owner, follower] = await Promise.all([server.signUp('Mia Kaiser'), server.signUp('Jon Beck')]);
+  const [owner, follower] = await Promise.all([
+    server.signUp('Mia Kaiser'),
+    server.signUp('Jon Beck'),
+  ]);
   await follower.call(followingApi.follow, { body: { runnerId: owner.id } });
   return { owner, follower };
 }
@@ -50,12 +54,19 @@ function routesIn(answer: unknown): string[] {
   return [...strings, ...Object.values(answer).flatMap(routesIn)];
 }
 
-const nearestIn = (answer: unknown, place = DEMO_HOME) => nearestApproachM(decodeRoute(routesIn(answer)), place);
+const nearestIn = (answer: unknown, place = DEMO_HOME) =>
+  nearestApproachM(decodeRoute(routesIn(answer)), place);
 
 test('no answer to anyone but the owner reaches into the hidden zone, snapped or not', async () => {
   const { owner, follower } = await ownerAndFollower();
   const run = await saveRun(server, owner, { distanceM: 6000, laps: 3 });
-  const answers = () => Promise.all([detailOf(stranger, run), detailOf(follower, run), runsOf(stranger, owner), follower.call(feedApi.feed, { query: {} })]);
+  const answers = () =>
+    Promise.all([
+      detailOf(stranger, run),
+      detailOf(follower, run),
+      runsOf(stranger, owner),
+      follower.call(feedApi.feed, { query: {} }),
+    ]);
 
   const atOnce = await answers();
   await server.jobsDone();
@@ -84,7 +95,9 @@ test('changing the zone masks all old runs again, both ways', async () => {
       expect(cutM).toBeLessThan(trimM * 1.25);
     }
   }
-  await expect(owner.call(runsApi.setPrivacyZone, { body: { trimM: 99 } })).rejects.toThrow('The privacy zone can be 100 to 500 m.');
+  await expect(owner.call(runsApi.setPrivacyZone, { body: { trimM: 99 } })).rejects.toThrow(
+    'The privacy zone can be 100 to 500 m.',
+  );
 });
 
 test('a route that still waits for a larger zone is not served', async () => {
@@ -97,14 +110,22 @@ test('a route that still waits for a larger zone is not served', async () => {
 
 test('details, lists and totals hold only what the viewer may see', async () => {
   const { owner, follower } = await ownerAndFollower();
-  const runs = await Promise.all(VISIBILITIES.map((visibility) => saveRun(server, owner, { from: BRISBANE, visibility })));
+  const runs = await Promise.all(
+    VISIBILITIES.map((visibility) => saveRun(server, owner, { from: BRISBANE, visibility })),
+  );
 
   for (const [index, viewer] of [stranger, follower, owner].entries()) {
     const runCount = index + 1;
     const { items } = await runsOf(viewer, owner);
     expect(items.map((run) => run.visibility)).toEqual(VISIBILITIES.slice(0, runCount));
-    expect((await weeksOf(viewer, owner))[0]).toEqual({ monday: '2099-03-30', runCount, distanceM: 2000 * runCount, movingTimeS: 600 * runCount });
-    for (const run of runs.slice(runCount)) await expect(detailOf(viewer, run)).rejects.toEqual(notFound('run'));
+    expect((await weeksOf(viewer, owner))[0]).toEqual({
+      monday: '2099-03-30',
+      runCount,
+      distanceM: 2000 * runCount,
+      movingTimeS: 600 * runCount,
+    });
+    for (const run of runs.slice(runCount))
+      await expect(detailOf(viewer, run)).rejects.toEqual(notFound('run'));
   }
 
   await owner.call(followingApi.block, { params: { id: follower.id } });
@@ -118,9 +139,13 @@ test('making a run private takes the name off the board, and leaves the distance
   const from = movedBy(BRISBANE, 5000, 0);
   const station = await foundStation(owner, 'River Steps', from);
   const { id } = await saveRun(server, owner, { from });
-  expect((await boardSeenBy(stranger, station)).items).toMatchObject([{ runner: { id: owner.id } }]);
+  expect((await boardSeenBy(stranger, station)).items).toMatchObject([
+    { runner: { id: owner.id } },
+  ]);
   await owner.call(runsApi.edit, { params: { id }, body: { visibility: 'private' } });
-  expect((await boardSeenBy(stranger, station)).items).toMatchObject([{ runner: null, distanceM: 2000 }]);
+  expect((await boardSeenBy(stranger, station)).items).toMatchObject([
+    { runner: null, distanceM: 2000 },
+  ]);
 });
 
 test('pages have no repeats or holes, also among runs that started together', async () => {
@@ -130,7 +155,12 @@ test('pages have no repeats or holes, also among runs that started together', as
   const first = await runsOf(stranger, owner);
   const second = await runsOf(stranger, owner, first.nextCursor!);
   expect(second.nextCursor).toBeNull();
-  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(runs.map(({ id }) => id).sort().reverse());
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
+    runs
+      .map(({ id }) => id)
+      .sort()
+      .reverse(),
+  );
 });
 
 test('weeks begin on Monday in the viewer’s zone, also across a clock change', async () => {
@@ -138,7 +168,8 @@ test('weeks begin on Monday in the viewer’s zone, also across a clock change',
   for (const start of ['2099-03-22T23:30+01:00', '2099-03-30T00:30+02:00']) {
     await saveRun(server, owner, { from: BRISBANE, startedAt: Date.parse(start) });
   }
-  const countsIn = async (zone: string) => (await weeksOf(stranger, owner, zone)).map((week) => week.runCount);
+  const countsIn = async (zone: string) =>
+    (await weeksOf(stranger, owner, zone)).map((week) => week.runCount);
   expect(await countsIn('Europe/Vaduz')).toEqual([1, 0, 1, 0, 0, 0, 0, 0]);
   expect(await countsIn('Asia/Calcutta')).toEqual([1, 1, 0, 0, 0, 0, 0, 0]);
   expect(await countsIn('America/Denver')).toEqual([0, 1, 1, 0, 0, 0, 0, 0]);
