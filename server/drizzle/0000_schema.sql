@@ -331,7 +331,7 @@ CREATE INDEX "contact_dismissals_dismissed_id_index" ON "contact_dismissals" USI
 CREATE INDEX "identifiers_lookup_key_index" ON "identifiers" USING btree ("lookup_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "identifiers_one_holder" ON "identifiers" USING btree ("lookup_key") WHERE kind <> 'signInEmail';--> statement-breakpoint
 CREATE INDEX "identifiers_remind_at_index" ON "identifiers" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
-CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cheers_user_id_run_id_index" ON "cheers" USING btree ("user_id","run_id");--> statement-breakpoint
 CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_comments_run_id_index" ON "deleted_comments" USING btree ("run_id");--> statement-breakpoint

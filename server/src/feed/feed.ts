@@ -1,50 +1,62 @@
 import type { Page, RunView } from '@lamppost/core';
-import { sql } from 'drizzle-orm';
-import { statement } from '../db/statement';
+import { sql, type SQL } from 'drizzle-orm';
+import { statement, type Placeholders } from '../db/statement';
 import type { Context } from '../platform/context';
 import { timeBound, toPage, type TimeBound } from '../platform/paging';
 import { runViewColumns, toRunView, type RunViewRow } from '../runs/runView';
-import { followeesOf, hasMuted, runVisible } from '../visibility';
+import { followeesOf, hasMuted, runnerVisible, runVisible } from '../visibility';
 
 const PAGE_SIZE = 10;
 
 // As a parameter, the limit would be unknown to the plan that each connection keeps.
 const FETCHED = sql.raw(String(PAGE_SIZE + 1));
 
-/**
- * Only the runners with the latest runs can be on a page. So it looks at one run of each, and at
- * more of those few alone, which keeps it quick for someone who follows thousands.
- */
-const runsBefore = statement<TimeBound & { viewerId: string }, RunViewRow>(
-  ({ viewerId, boundAt, boundId }) => {
-    const latestOfRunner = sql`
-      select runs.id, runs.started_at from runs
-      where runs.user_id = users.id
-        and (runs.started_at, runs.id) < (${boundAt}::timestamptz, ${boundId}::uuid)
-        and not runs.hidden and ${runVisible(viewerId)}
-      order by runs.started_at desc, runs.id desc`;
+type Values = TimeBound & { viewerId: string };
 
-    return sql`
-      with sources as (
-        select id from (${followeesOf(viewerId)}) followee
-        where not ${hasMuted(viewerId, sql`followee.id`)}
-        union all select ${viewerId}::uuid
-      ),
-      recent as (
-        select users.id
-        from sources join users using (id), lateral (${latestOfRunner} limit 1) run
-        order by run.started_at desc, run.id desc limit ${FETCHED}
-      ),
-      page as (
-        select run.id
-        from recent join users using (id), lateral (${latestOfRunner} limit ${FETCHED}) run
-        order by run.started_at desc, run.id desc limit ${FETCHED}
-      )
-      select ${runViewColumns(viewerId)}
-      from page join runs using (id) join users on users.id = runs.user_id
-      order by runs.started_at desc, runs.id desc`;
-  },
-);
+/** Selects a runner's latest runs before the cursor. */
+function latestRuns({ boundAt, boundId }: Placeholders<Values>, condition: SQL, limit: SQL): SQL {
+  return sql`
+    select runs.id, runs.started_at from runs
+    where ${condition} and (runs.started_at, runs.id) < (${boundAt}::timestamptz, ${boundId}::uuid)
+    order by runs.started_at desc, runs.id desc limit ${limit}`;
+}
+
+/** Selects the feed's runners, with the last run that each has for it, the most recent first. */
+function sourcesByLastRun(values: Placeholders<Values>): SQL {
+  const { viewerId } = values;
+  const isShared = sql`runs.user_id = source.id and not runs.hidden
+    and (runs.visibility <> 'private' or runs.user_id = ${viewerId})`;
+  return sql`
+    select source.id, run.started_at, run.id as run_id
+    from (
+      select id from (${followeesOf(viewerId)}) followee
+      where ${hasMuted(viewerId, sql`followee.id`)} is false
+      union all select ${viewerId}::uuid
+    ) source, lateral (${latestRuns(values, isShared, sql`1`)}) run
+    order by run.started_at desc, run.id desc`;
+}
+
+/**
+ * Only the runners who ran last can be on a page. So it looks at one run of everyone, and closely
+ * at those few alone, which keeps it quick for someone who follows thousands.
+ */
+const runsBefore = statement<Values, RunViewRow>((values) => {
+  const { viewerId } = values;
+  const isShown = sql`runs.user_id = users.id and not runs.hidden and ${runVisible(viewerId)}`;
+  return sql`
+    with recent as (
+      select users.* from (${sourcesByLastRun(values)}) source join users using (id)
+      where ${runnerVisible(viewerId)}
+      order by source.started_at desc, source.run_id desc limit ${FETCHED}
+    ),
+    page as (
+      select run.id from recent users, lateral (${latestRuns(values, isShown, FETCHED)}) run
+      order by run.started_at desc, run.id desc limit ${FETCHED}
+    )
+    select ${runViewColumns(viewerId)}
+    from page join runs using (id) join users on users.id = runs.user_id
+    order by runs.started_at desc, runs.id desc`;
+});
 
 export async function readFeed(
   ctx: Context,

@@ -12,7 +12,10 @@ export const cheers = pgTable(
     userId: userRef(),
     createdAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.runId, table.userId] }), index().on(table.userId)],
+  (table) => [
+    primaryKey({ columns: [table.runId, table.userId] }),
+    index().on(table.userId, table.runId),
+  ],
 );
 
 export const comments = pgTable(
