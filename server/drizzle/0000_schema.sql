@@ -327,6 +327,7 @@ CREATE INDEX "codes_user_id_index" ON "codes" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "users_search_sample_index" ON "users" USING gin ("search_name") WITH (fastupdate=off) WHERE id < '10000000-0000-0000-0000-000000000000';--> statement-breakpoint
 CREATE INDEX "contact_dismissals_dismissed_id_index" ON "contact_dismissals" USING btree ("dismissed_id");--> statement-breakpoint
 CREATE INDEX "identifiers_lookup_key_index" ON "identifiers" USING btree ("lookup_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "identifiers_one_holder" ON "identifiers" USING btree ("lookup_key") WHERE kind <> 'signInEmail';--> statement-breakpoint
@@ -338,7 +339,7 @@ CREATE INDEX "deleted_comments_run_id_index" ON "deleted_comments" USING btree (
 CREATE INDEX "deleted_comments_user_id_index" ON "deleted_comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_state_created_at_follower_id_index" ON "follows" USING btree ("followee_id","state","created_at","follower_id");--> statement-breakpoint
-CREATE INDEX "follows_follower_id_state_created_at_followee_id_index" ON "follows" USING btree ("follower_id","state","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_followee_id_state_index" ON "follows" USING btree ("follower_id","followee_id","state");--> statement-breakpoint
 CREATE INDEX "mutes_muted_id_index" ON "mutes" USING btree ("muted_id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_created_at_id_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_moderator_id_index" ON "moderation_actions" USING btree ("moderator_id");--> statement-breakpoint

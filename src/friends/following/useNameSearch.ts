@@ -1,6 +1,7 @@
 import { followingApi, tidyLine, type OutputOf } from '@lamppost/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { useServices } from '@/src/hooks/useServices';
 import { runnerKeys } from './keys';
 
@@ -15,9 +16,11 @@ export function useNameSearch(typed: string): UseQueryResult<OutputOf<typeof fol
     return () => clearTimeout(timer);
   }, [typed]);
 
-  return useQuery({
+  const search = useQuery({
     queryKey: runnerKeys.search(name),
     queryFn: ({ signal }) => api.call(followingApi.search, { query: { name }, signal }),
     placeholderData: keepPreviousData,
   });
+  useRefetchOnReturn(search.refetch);
+  return search;
 }

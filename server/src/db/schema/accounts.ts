@@ -14,6 +14,9 @@ import { bytes, instant } from './columns';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
+/** A sixteenth of all runners. A common name fills its results from their small index alone. */
+export const inSearchSample = sql`id < '10000000-0000-0000-0000-000000000000'`;
+
 export const users = pgTable(
   'users',
   {
@@ -44,7 +47,13 @@ export const users = pgTable(
       ),
   },
   // With fastupdate, every search would read through a list of recent changes.
-  (table) => [index().using('gin', table.searchName).with({ fastupdate: 'off' })],
+  (table) => [
+    index().using('gin', table.searchName).with({ fastupdate: 'off' }),
+    index('users_search_sample_index')
+      .using('gin', table.searchName)
+      .with({ fastupdate: 'off' })
+      .where(inSearchSample),
+  ],
 );
 
 /** A column for the runner that a row belongs to. The row cannot outlive them. */

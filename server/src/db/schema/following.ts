@@ -14,7 +14,8 @@ export const follows = pgTable(
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     index().on(table.followeeId, table.state, table.createdAt, table.followerId),
-    index().on(table.followerId, table.state, table.createdAt, table.followeeId),
+    // Without it, the planner reads a pair's state by walking all of the followee's followers.
+    index().on(table.followerId, table.followeeId, table.state),
   ],
 );
 

@@ -14,29 +14,33 @@ type Found = IntroducedRow & { fit: keyof NameQueries };
 // Behind a subquery, the planner cannot see the name, and so plans once instead of for each search.
 const matches = (query: Placeholder): SQL => sql`search_name @@ (select ${query}::tsquery)`;
 
-// `found` is planned as if read to its end, which takes the index, but read only up to the limit.
+const COLUMNS = sql`id, display_name, avatar_id, follow_policy, listed, present`;
+
+function strangers(fit: keyof NameQueries, condition: SQL): SQL {
+  const select = sql`select ${COLUMNS}, '${sql.raw(fit)}' from users
+    where ${condition} and id <> all(array(select id from connected))`;
+  return sql`${select} and ${inSearchSample} union all ${select} and not ${inSearchSample}`;
+}
+
+// `found` is planned as if read to its end, which takes the indexes, but read only up to the limit.
 const findByName = statement<{ viewerId: string } & NameQueries, Found>(
-  ({ viewerId, whole, begun, near }) => {
-    const columns = sql`id, display_name, avatar_id, follow_policy, listed, present`;
-    const strangers = sql`from users where id not in (select id from connected)`;
-    return sql`
-      with connected as materialized (
-        select ${columns}, search_name from users where id = any(array(
-          select followee_id from follows where follower_id = ${viewerId}
-          union all select follower_id from follows where followee_id = ${viewerId}
-        )) and (${matches(near)}) is true
-      ), found as materialized (
-        select ${columns},
-          case when ${matches(whole)} then 'whole' when ${matches(begun)} then 'begun' else 'near' end as fit
-        from connected
-        union all select ${columns}, 'whole' ${strangers} and ${matches(whole)}
-        union all select ${columns}, 'begun' ${strangers} and ${matches(begun)} and not ${matches(whole)}
-        union all select ${columns}, 'near' ${strangers} and ${matches(near)} and not ${matches(begun)}
-      )
-      select ${introducedColumns(viewerId)}, fit from found users
-      where id <> ${viewerId} and ${runnerListed(viewerId)} is true
-      limit ${sql.raw(String(MOST_RESULTS + 1))}`;
-  },
+  ({ viewerId, whole, begun, near }) => sql`
+    with connected as materialized (
+      select ${COLUMNS},
+        case when ${matches(whole)} then 'whole' when ${matches(begun)} then 'begun' else 'near' end as fit
+      from users where id = any(array(
+        select followee_id from follows where follower_id = ${viewerId}
+        union all select follower_id from follows where followee_id = ${viewerId}
+      )) and (${matches(near)}) is true
+    ), found as materialized (
+      select * from connected
+      union all ${strangers('whole', matches(whole))}
+      union all ${strangers('begun', sql`${matches(begun)} and not ${matches(whole)}`)}
+      union all ${strangers('near', sql`${matches(near)} and not ${matches(begun)}`)}
+    )
+    select ${introducedColumns(viewerId)}, fit from found users
+    where id <> ${viewerId} and ${runnerListed(viewerId)} is true
+    limit ${sql.raw(String(MOST_RESULTS + 1))}`,
 );
 
 function distanceOf({ person, followedBy }: Found): number {
