@@ -1,5 +1,6 @@
 import { nameQueriesOf, type IntroducedPerson, type NameQueries } from '@lamppost/core';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { inSearchSample } from '../../db/schema';
 import { statement } from '../../db/statement';
 import type { Context } from '../../platform/context';
 import { runnerListed } from '../../visibility';
