@@ -11,7 +11,7 @@ import type { Dice } from './dice';
 
 const FIX_INTERVAL_S = 5;
 const VALLEY_FLOOR_M = 455;
-const HILLSIDE_GRADE = 0.2;
+const HILLSIDE_GRADE = 0.15;
 
 export interface Effort {
   startedAt: number;

@@ -94,5 +94,7 @@ export function outingsOf(name: DemoName, monday: number, now: number): Outing[]
     ({ startedAt, station }) => startedAt >= monday && station === habits.station,
   );
   const tooEarly = now - monday < 6 * MINUTE_MS;
-  return onTheBoard || tooEarly ? outings : [...outings, squeezedIn(habits, monday, now, dice)];
+  if (onTheBoard || tooEarly) return outings;
+  const pastWeeks = outings.filter(({ startedAt }) => startedAt < monday);
+  return [...pastWeeks, squeezedIn(habits, monday, now, dice)];
 }
