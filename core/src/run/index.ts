@@ -9,6 +9,5 @@ export { metersFromWay } from './plane';
 export * from './privacy';
 export * from './route';
 export { pairsOf } from './sorted';
-export { MAX_TRACK_POINTS } from './storedTrack';
 export type * from './track';
 export { decodeTrack, encodeTrack } from './trackBlob';

@@ -4,7 +4,9 @@ import { formatNumber } from '../format';
 import type { Track } from './track';
 
 const VERSION = 1;
-export const MAX_TRACK_POINTS = 200_000;
+const MAX_TRACK_POINTS = 200_000;
+/** The brackets and commas that a row of each kind takes in all, and one to spare. */
+const MARKS_PER_POINT = 16;
 
 const holds = (what: string): string => `This run’s track holds ${what}.`;
 const between = (min: number, max: number, what: string): z.ZodNumber =>
@@ -49,12 +51,29 @@ function parse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.outp
   return data;
 }
 
+function tooManyPoints(): ApiError {
+  const message = holds(`more than ${formatNumber(MAX_TRACK_POINTS)} points`);
+  return new ApiError('tooLarge', message, { field: 'track' });
+}
+
+/** Counts first, since parsing nothing but brackets takes forty times their size in memory. */
+function parseJson(json: string): unknown {
+  const marks = /[[{,]/g;
+  for (let count = 0; marks.test(json); count++) {
+    if (count > MAX_TRACK_POINTS * MARKS_PER_POINT) throw tooManyPoints();
+  }
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new ApiError('invalid', 'This run’s track is damaged: it isn’t JSON.', {
+      field: 'track',
+    });
+  }
+}
+
 /** Row by row, so that the first bad one ends the work. */
 function parseRows<Row extends z.ZodType>(row: Row, given: unknown[]): z.output<Row>[] {
-  if (given.length > MAX_TRACK_POINTS) {
-    const message = holds(`more than ${formatNumber(MAX_TRACK_POINTS)} points`);
-    throw new ApiError('tooLarge', message, { field: 'track' });
-  }
+  if (given.length > MAX_TRACK_POINTS) throw tooManyPoints();
   return given.map((value) => parse(row, value));
 }
 
@@ -82,8 +101,8 @@ export function toStoredTrack(track: Track): z.input<typeof storedTrackSchema> {
   };
 }
 
-export function fromStoredTrack(json: unknown): Track {
-  const { startedAt, endedAt, autoPause, ...stored } = parse(storedTrackSchema, json);
+export function fromStoredTrack(json: string): Track {
+  const { startedAt, endedAt, autoPause, ...stored } = parse(storedTrackSchema, parseJson(json));
   const at = (offsetMs: number): number => startedAt + Math.round(offsetMs);
   return {
     startedAt,

@@ -30,9 +30,9 @@ function inflate(gzip: Uint8Array): string {
   return text;
 }
 
-function unpack(blob: string): unknown {
+function unpack(blob: string): string {
   try {
-    return JSON.parse(inflate(strToU8(atob(blob), true)));
+    return inflate(strToU8(atob(blob), true));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     const message = 'This run’s track is damaged: it isn’t whole gzip data.';

@@ -8,7 +8,8 @@ import { runViewColumns, toRunView, type RunViewRow } from './runView';
 
 const PAGE_SIZE = 20;
 
-interface Who {
+/** Whose runs, seen by whom. */
+export interface Who {
   viewerId: string;
   runnerId: string;
 }

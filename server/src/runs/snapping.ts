@@ -5,6 +5,9 @@ import { snapToStreets } from '../maps/snap';
 import type { Job } from '../platform/feature';
 import { maskAgain } from './masking';
 
+/** A route in more pieces than this keeps the rest raw, and does not hold up everyone's queue. */
+const MAX_SEGMENTS = 200;
+
 /** Changes a run's drawing, never its figures. */
 export const snapJob: Job = {
   name: 'snap-run',
@@ -20,9 +23,9 @@ export const snapJob: Job = {
     if (!run) return;
 
     const snapped: string[] = [];
-    for (const segment of decodeRoute(run.routeRaw)) {
+    for (const segment of decodeRoute(run.routeRaw.slice(0, MAX_SEGMENTS))) {
       snapped.push(...encodeRoute([await snapToStreets(ctx, segment)]));
     }
-    await maskAgain(ctx, run, snapped);
+    await maskAgain(ctx, run, snapped.concat(run.routeRaw.slice(MAX_SEGMENTS)));
   },
 };

@@ -7,13 +7,9 @@ import { sql } from 'drizzle-orm';
 import { statement } from '../db/statement';
 import type { Context } from '../platform/context';
 import { runnerVisible, runVisible } from '../visibility';
+import type { Who } from './runnerRuns';
 
 const WEEKS = 8;
-
-interface Who {
-  viewerId: string;
-  runnerId: string;
-}
 
 const totalsOf = statement<Who & { weeks: string }, WeekTotal>(
   ({ viewerId, runnerId, weeks }) => sql`

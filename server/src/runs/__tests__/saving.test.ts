@@ -166,6 +166,8 @@ describe('bad input is refused by name and stores nothing', () => {
     ['isn’t whole gzip data', 400, () => ({ track: '' })],
     ['isn’t whole gzip data', 400, () => ({ track: blob({}).slice(0, 60) })],
     ['unpacks to more than 24 MB', 413, () => ({ track: gzip(Buffer.alloc(25e6, ' ')) })],
+    ['isn’t JSON', 400, () => ({ track: gzip('<gpx/>') })],
+    ['more than 200,000 points', 413, () => ({ track: gzip('['.repeat(4e6)) })],
     ['The limit is 8 MB', 413, () => ({ track: 'A'.repeat(8e6) })],
     [
       'more than 200,000 points',
