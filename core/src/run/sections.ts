@@ -53,9 +53,12 @@ function sectionsOf(course: Course, count: number, lengthM: number): [Mark, Mark
 }
 
 function meanAltitude({ points }: Course, from: Mark, to: Mark): number | null {
-  const known = points
+  const climbs = points
     .slice(from.index, to.index + 1)
-    .flatMap(({ fix, climb }) => (fix.altM === null ? [] : (climb.altitudeM ?? [])));
+    .flatMap(({ fix, climb }) => (fix.altM === null ? [] : climb));
+  const smoothed = climbs.flatMap(({ altitudeM }) => altitudeM ?? []);
+  // A short first section can end before the smoothing has its first full window.
+  const known = smoothed.length > 0 ? smoothed : (climbs.at(-1)?.window ?? []);
   return known.length > 0 ? known.reduce((sum, altitudeM) => sum + altitudeM) / known.length : null;
 }
 

@@ -70,7 +70,9 @@ describe('distance and moving time', () => {
   test.each([5, 20, 60])('a fix every %i s measures the same', (interval) => {
     const track = trackOf([{ s: 600 }]);
     const fixes = track.fixes.filter((_, second) => second % interval === 0);
-    expect(analyzeTrack({ ...track, fixes })).toMatchObject({ distanceM: 1800, movingTimeS: 600 });
+    const run = analyzeTrack({ ...track, fixes });
+    expect(run).toMatchObject({ distanceM: 1800, movingTimeS: 600 });
+    expect(new Set(run.charts.elevation)).toEqual(new Set([455]));
   });
 });
 
