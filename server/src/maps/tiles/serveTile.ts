@@ -38,6 +38,9 @@ function blankTile(scheme: ColorScheme): Promise<Buffer> {
 const drawsUnderWay = perServer(() => new Map<string, Promise<Buffer>>());
 
 async function drawAndCache(ctx: Context, { files }: Area, tile: TileAddress): Promise<Buffer> {
+  // Another request may have drawn it while this one was being counted.
+  const justDrawn = await readCachedTile(files, tile);
+  if (justDrawn) return justDrawn;
   const png = await ctx.workers.run<typeof drawMapTile>('drawMapTile', { files, tile });
   await cacheTile(files, tile, png).catch((err: unknown) =>
     ctx.log.warn({ err }, 'tile not cached'),
