@@ -1,10 +1,10 @@
 import { metersBetween, type LatLon } from '@lamppost/core';
 import { BUNDLED_EXTRACT } from '@lamppost/server/maps/area/location';
 import { piecesOf, readExtract } from '@lamppost/server/maps/osm/extract';
-import { lineKindOf } from '@lamppost/server/maps/osm/kinds';
 import TinyQueue from 'tinyqueue';
 
-const RUNNABLE = ['main', 'through', 'street', 'lane', 'path'];
+const RUNNABLE =
+  /^(primary|secondary|tertiary|residential|unclassified|living_street|pedestrian|service|footway|path|cycleway|track|steps)/;
 /** How much longer a street feels the second time. */
 const BOREDOM = 4;
 
@@ -50,7 +50,7 @@ export async function readStreetNetwork(): Promise<Corner[]> {
   };
 
   const streets = [...extract.ways.values()].filter(({ tags = {} }) =>
-    RUNNABLE.includes(lineKindOf(tags) ?? ''),
+    RUNNABLE.test(tags.highway ?? ''),
   );
   for (const piece of streets.flatMap((way) => piecesOf(way, extract))) {
     piece.map(cornerAt).reduce((from, to) => {

@@ -8,6 +8,6 @@ export function useOfflineMap(position: LatLon | null): void {
   const { offlineMap } = useServices();
   const area = useMapArea().data;
   useEffect(() => {
-    if (position && area) offlineMap.keepAround(position, area);
+    if (area) offlineMap.keepAround(position, area);
   }, [offlineMap, position, area]);
 }

@@ -10,6 +10,7 @@ import { tileStore } from './mapTileStore';
 
 /** Screenshots wait until no element has this attribute. */
 const DRAWING = 'data-drawing';
+const NUDGE_MS = 250;
 
 function openMap(container: HTMLElement, interactive: boolean): MapLibre {
   const map = new MapLibre({
@@ -29,6 +30,12 @@ function openMap(container: HTMLElement, interactive: boolean): MapLibre {
   for (const change of ['dataloading', 'movestart'])
     map.on(change, () => container.toggleAttribute(DRAWING, true));
   map.on('idle', () => container.toggleAttribute(DRAWING, false));
+
+  // MapLibre draws no last frame, and so never gets idle, when the last tile turns out to be missing.
+  const nudges = setInterval(() => {
+    if (container.hasAttribute(DRAWING) && map.areTilesLoaded()) map.triggerRepaint();
+  }, NUDGE_MS);
+  map.on('remove', () => clearInterval(nudges));
   return map;
 }
 

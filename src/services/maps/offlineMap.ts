@@ -10,13 +10,18 @@ const REPLAN_AFTER_M = 400;
 const PAUSE_PER_TILE_MS = 150;
 
 export interface OfflineMap {
-  /** Keeps the tiles around a position on the phone. Cheap enough to call at every fix. */
-  keepAround: (center: LatLon, area: MapArea) => void;
+  /** Cheap enough to call at every fix. Without a position, it only keeps the store in bounds. */
+  keepAround: (center: LatLon | null, area: MapArea) => void;
 }
 
 interface Goal {
-  center: LatLon;
+  center: LatLon | null;
   area: MapArea;
+}
+
+function covers(goal: Goal | undefined, { center, area }: Goal): boolean {
+  if (goal?.area.edition !== area.edition) return false;
+  return !center || (goal.center !== null && metersBetween(goal.center, center) < REPLAN_AFTER_M);
 }
 
 const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, PAUSE_PER_TILE_MS));
@@ -41,7 +46,7 @@ export function createOfflineMap({
   async function fill({ center, area }: Goal, signal: AbortSignal): Promise<void> {
     const mayGoOn = (): boolean => !signal.aborted && online.getState() && foreground.getState();
     if (!mayGoOn()) return;
-    const plan = planTiles(center, area);
+    const plan = center ? planTiles(center, area) : [];
     const kept = await evict(plan, area.edition);
     const missing = plan.filter((path) => !kept.has(path));
     for (const path of missing) {
@@ -71,9 +76,7 @@ export function createOfflineMap({
 
   return {
     keepAround(center, area) {
-      const isCovered =
-        goal?.area.edition === area.edition && metersBetween(goal.center, center) < REPLAN_AFTER_M;
-      if (!isCovered) aimAt({ center, area });
+      if (!covers(goal, { center, area })) aimAt({ center, area });
     },
   };
 }

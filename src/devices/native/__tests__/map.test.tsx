@@ -1,4 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { Platform, Text } from 'react-native';
 import MapView, {
   Marker,
@@ -31,6 +32,13 @@ const viewProps = () => screen.UNSAFE_getByType(MapView).props as LibraryProps;
 const tileProps = () => screen.UNSAFE_getByType(UrlTile).props as MapUrlTileProps;
 const marker = () => screen.UNSAFE_getByType(Marker);
 
+const reportReady = () => fireEvent(screen.root, 'mapReady');
+
+function showMap(props?: Partial<MapViewProps>) {
+  render(mapWith(props));
+  reportReady();
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
@@ -41,7 +49,7 @@ test.each([
   'on %s, our tiles replace the base map and share the offline store',
   (system, mapType) => {
     jest.replaceProperty(Platform, 'OS', system);
-    render(mapWith());
+    showMap();
     expect(viewProps().mapType).toBe(mapType);
     expect(tileProps()).toMatchObject({
       urlTemplate: 'https://run.example/map/tiles/a/dark/{z}/{x}/{y}',
@@ -63,7 +71,7 @@ test('another edition gets a new overlay, with the route added after it', () => 
     [screen.UNSAFE_getByType(UrlTile), ...screen.UNSAFE_getAllByType(Polyline)].map(
       ({ instance }) => instance,
     );
-  render(mapWith({ lines }));
+  showMap({ lines });
   const before = overlays();
   screen.rerender(mapWith({ lines, tiles: { ...tiles, folder: 'b/dark' } }));
   expect(overlays().map((overlay) => before.includes(overlay))).toEqual([false, false, false]);
@@ -73,7 +81,7 @@ test('the camera waits for the map, and leaves it to the runner until there is a
   const move = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
   render(mapWith());
   expect(move).not.toHaveBeenCalled();
-  act(() => viewProps().onMapReady());
+  reportReady();
   act(() => void viewProps().onPanDrag({} as never));
   screen.rerender(mapWith({ bottomInset: 120 }));
   expect(move).toHaveBeenCalledTimes(1);
@@ -93,7 +101,7 @@ test('the camera waits for the map, and leaves it to the runner until there is a
 
 test('on Android, a marker is centered, and drawn again once a photo has had time to load', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  render(mapWith({ markers: [pin] }));
+  showMap({ markers: [pin] });
   const redraw = jest.spyOn(marker().instance, 'redraw').mockImplementation();
   expect((marker().props as MapMarkerProps).anchor).toEqual({ x: 0.5, y: 0.5 });
   jest.advanceTimersByTime(60_000);
@@ -102,7 +110,7 @@ test('on Android, a marker is centered, and drawn again once a photo has had tim
 
 test('a marker that is dropped out of range returns to its position', () => {
   const onDragEnd = jest.fn();
-  render(mapWith({ markers: [{ ...pin, onDragEnd }] }));
+  showMap({ markers: [{ ...pin, onDragEnd }] });
   const dragged = marker().instance;
   const drop = {
     nativeEvent: { coordinate: { latitude: 47.2, longitude: 9.6 } },
@@ -111,4 +119,27 @@ test('a marker that is dropped out of range returns to its position', () => {
   expect(onDragEnd).toHaveBeenCalledWith({ lat: 47.2, lon: 9.6 });
   expect(marker().instance === dragged).toBe(false);
   expect(marker().props.coordinate).toEqual({ latitude: VADUZ.lat, longitude: VADUZ.lon });
+});
+
+test('the store holds its own downloads and whatever the overlay saved, an error page too', async () => {
+  showMap();
+  jest.useRealTimers();
+  const saved = new File(`${tileProps().tileCachePath}/15/7/9`);
+  saved.create({ intermediates: true });
+  saved.write('<html>Bad gateway</html>');
+  await map.tileStore.download(
+    `${tiles.url}/16/1/2`,
+    'a/dark/16/1/2',
+    new AbortController().signal,
+  );
+
+  const [errorPage, download] = await map.tileStore.list();
+  expect(errorPage).toMatchObject({ path: 'a/dark/15/7/9', bytes: 24, usedAt: saved.lastModified });
+  expect(String.fromCharCode(...errorPage.ending)).toBe('y</html>');
+  expect(download.path).toBe('a/dark/16/1/2');
+
+  await map.tileStore.remove(errorPage.path);
+  expect(await map.tileStore.list()).toEqual([download]);
+  await map.tileStore.clear();
+  expect(await map.tileStore.list()).toEqual([]);
 });

@@ -115,6 +115,15 @@ test('a full store gives up the longest unused tiles, and none of those around t
   expect([tiles.has('a/light/18/0/30'), tiles.has('a/light/18/0/99')]).toEqual([false, true]);
 });
 
+test('the store stays in bounds for a runner who shares no position', async () => {
+  const { keepAround, tiles, put, download } = setUp();
+  for (let y = 0; y < 100; y++) put(`a/light/18/0/${y}`, { bytes: 1e6 });
+  keepAround(null, WORLD);
+  await settle();
+  expect(tiles.size).toBe(80);
+  expect(download).not.toHaveBeenCalled();
+});
+
 test('wiping the account leaves no tile, not even one that was on its way', async () => {
   const { keepAround, tiles, put, download, online, wipe } = setUp();
   download.mockImplementation(
