@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../../db/database';
+import { lock, type Queryable, type Transaction } from '../../db/database';
 import { addressBooks } from '../../db/schema';
 import { statement } from '../../db/statement';
 import type { Context } from '../../platform/context';
@@ -23,6 +23,10 @@ const selectHolders = statement<{ ownerIds: string[]; tokens: Buffer[] }, { owne
     where position(sought.token in book.tokens) > 0`,
 );
 
+export function lockAddressBook(tx: Transaction, userId: string): Promise<void> {
+  return lock(tx, `address book ${userId}`);
+}
+
 /** Undefined while contacts are not connected. */
 export async function readAddressBook(
   db: Queryable,
@@ -40,8 +44,10 @@ export async function replaceAddressBook(
   await upsertBook(db, { userId, tokens: packTokens(tokens) });
 }
 
-export async function forgetAddressBook(db: Queryable, userId: string): Promise<void> {
-  await db.delete(addressBooks).where(eq(addressBooks.userId, userId));
+/** Waits for a check in flight, which would otherwise bring the book back. */
+export async function forgetAddressBook(tx: Transaction, userId: string): Promise<void> {
+  await lockAddressBook(tx, userId);
+  await tx.delete(addressBooks).where(eq(addressBooks.userId, userId));
 }
 
 /** Those of the owners whose book holds any of the lookup keys. */

@@ -1,4 +1,5 @@
 import { contactsApi, identifiersApi } from '@lamppost/core';
+import { transaction } from '../../db/database';
 import { serve, type Feature } from '../../platform/feature';
 import { forgetAddressBook } from './addressBooks';
 import { removePastCeilings } from './budget';
@@ -27,7 +28,7 @@ export const contactsFeature: Feature = {
     serve(contactsApi.refresh, (ctx, { viewer, body }) =>
       refreshMatches(ctx, viewer.id, body.hashes),
     ),
-    serve(contactsApi.disconnect, (ctx, { viewer }) => forgetAddressBook(ctx.db, viewer.id)),
+    serve(contactsApi.disconnect, (ctx, { viewer }) => transaction(ctx.db, (tx) => forgetAddressBook(tx, viewer.id))),
     serve(contactsApi.dismiss, (ctx, { viewer, params }) =>
       dismissMatch(ctx, viewer.id, params.id),
     ),

@@ -1,8 +1,8 @@
 import { ApiError, type contactsApi, type OutputOf } from '@lamppost/core';
-import { lock, transaction } from '../../db/database';
+import { transaction } from '../../db/database';
 import type { Context } from '../../platform/context';
 import { holdRunner } from '../../visibility';
-import { readAddressBook, replaceAddressBook } from './addressBooks';
+import { lockAddressBook, readAddressBook, replaceAddressBook } from './addressBooks';
 import { chargeNewHashes } from './budget';
 import { lookupKeysOf, tokensOf } from './keys';
 import { lookUp } from './lookup';
@@ -38,7 +38,7 @@ export async function matchAddressBook(
 
   const backlog = await transaction(ctx.db, async (tx) => {
     await holdRunner(tx, userId);
-    await lock(tx, `address book ${userId}`);
+    await lockAddressBook(tx, userId);
     const fresh = positionsMissingFrom(await readAddressBook(tx, userId), tokens);
     const unpaid = await chargeNewHashes(ctx, tx, { userId, caller }, fresh);
     const left = new Set(unpaid?.positions);
