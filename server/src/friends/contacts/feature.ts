@@ -28,7 +28,9 @@ export const contactsFeature: Feature = {
     serve(contactsApi.refresh, (ctx, { viewer, body }) =>
       refreshMatches(ctx, viewer.id, body.hashes),
     ),
-    serve(contactsApi.disconnect, (ctx, { viewer }) => transaction(ctx.db, (tx) => forgetAddressBook(tx, viewer.id))),
+    serve(contactsApi.disconnect, (ctx, { viewer }) =>
+      transaction(ctx.db, (tx) => forgetAddressBook(tx, viewer.id)),
+    ),
     serve(contactsApi.dismiss, (ctx, { viewer, params }) =>
       dismissMatch(ctx, viewer.id, params.id),
     ),

@@ -35,7 +35,8 @@ const selectHits = statement<{ viewerId: string; keys: Buffer; now: Date }, Hit>
             select from contact_dismissals where user_id = ${viewerId} and dismissed_id = users.id
           )
         offset 0
-      ) runner`,
+      ) runner
+    order by nth`,
 );
 
 const selectOwnKeys = statement<{ viewerId: string; now: Date }, { key: Buffer }>(
