@@ -1,5 +1,6 @@
 import { ApiError, type TargetRef } from '@lamppost/core';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -26,6 +27,18 @@ export function ReportForm({ target }: { target: TargetRef }): ReactNode {
       title={`Report ${target.type}`}
       footer={
         <>
+          {choice === OTHER_REASON && (
+            <TextField
+              autoFocus
+              multiline
+              label="Your reason"
+              placeholder="Tell us what happened"
+              value={typed}
+              onChangeText={setTyped}
+              style={styles.field}
+              error={isAboutText ? error : null}
+            />
+          )}
           {!isAboutText && <ErrorText error={error} />}
           <Button label="Send report" busy={sending.isPending} onPress={() => sending.mutate()} />
         </>
@@ -40,17 +53,9 @@ export function ReportForm({ target }: { target: TargetRef }): ReactNode {
           onChange={choose}
         />
       </Section>
-      {choice === OTHER_REASON && (
-        <TextField
-          autoFocus
-          multiline
-          label="Your reason"
-          placeholder="Tell us what happened"
-          value={typed}
-          onChangeText={setTyped}
-          error={isAboutText ? error : null}
-        />
-      )}
     </Screen>
   );
 }
+
+// The field stands in the footer, above the keyboard, so it must not grow without end.
+const styles = StyleSheet.create({ field: { maxHeight: 112 } });
