@@ -69,7 +69,10 @@ const runner = sql`(
     'runCount', (select count(*) from runs where user_id = users.id),
     'hiddenCount', (select count(*) from runs where user_id = users.id and hidden)
       + (select count(*) from comments where user_id = users.id and hidden),
-    'comments', ${latestRemarks(sql`remark.user_id = users.id`)}
+    'comments', ${latestRemarks(sql`
+      remark.user_id = users.id and not exists (
+        select from runs where id = remark.run_id and user_id = users.id and visibility = 'private'
+      )`)}
   ) from users where id = cases.runner_id
 )`;
 

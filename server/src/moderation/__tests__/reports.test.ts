@@ -57,6 +57,12 @@ test('a moderator gets the masked route, also right after its zone has grown', a
   expect(await nearestToDoorM()).toBeGreaterThan(395);
 });
 
+test('a reported runner’s notes on their own private runs stay private', async () => {
+  const { mia, eva } = await setScene(server, { visibility: 'private' });
+  await report(eva, 'runner', mia);
+  expect((await caseAbout(moderator, mia)).target.comments).toEqual([]);
+});
+
 test('a runner reports a target once, however fast they repeat it', async () => {
   const { eva, run } = await setScene(server);
   const tries = await Promise.allSettled([1, 2, 3, 4].map(() => report(eva, 'run', run)));
