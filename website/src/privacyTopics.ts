@@ -25,7 +25,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     icon: CircleUser,
     title: 'Your account',
     stored:
-      'Your name, your photo without its metadata, your settings, and your e-mail address, encrypted. If you sign in with Apple, also a keyed hash of your Apple identifier and an encrypted token that lets us end that link.',
+      'Your name, your photo without its metadata, your settings, and your e-mail address, which is encrypted. If you sign in with Apple, also a keyed hash of your Apple identifier and an encrypted token that lets us end that link.',
     seenBy:
       'Signed-in runners see your name and photo, unless one of you has blocked the other. The photo opens for anyone who is given its address. No runner sees your e-mail address. A switch keeps you out of search, suggestions and other people’s lists.',
     keptFor: `Until you delete your account. A sign-in code lasts ${CODE_LIFETIME_MINUTES} minutes, and a sign-in ends after 180 days without use.`,
@@ -56,13 +56,13 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     seenBy:
       'Nobody. We use them to show you friends who let you find them, and to know who your contacts are if only they may find you. We never write to them.',
     keptFor:
-      'Only the latest set, until you disconnect your contacts or ask to delete your account.',
+      'Only the latest set, until you disconnect your contacts or ask to delete your account. A count of how many more you may check stays with your account.',
   },
   {
     icon: AtSign,
     title: 'How friends find you',
     stored:
-      'The phone number and the extra e-mail address that you verify, encrypted, and keyed hashes of them.',
+      'Your sign-in address, and a phone number and one more e-mail address if you verify them. Each is kept encrypted and as a keyed hash.',
     seenBy:
       'They are shown to no one. For each, you choose who can find you by it: anyone who has it, only people in your contacts, or nobody. Until you choose, nobody can.',
     keptFor:
@@ -90,7 +90,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     title: 'Reports',
     stored: 'What you reported and why, and what the moderators decided.',
     seenBy:
-      'Moderators see who reported what, and the reported station, run, comment or runner with its context, such as a runner’s latest comments. They never get the start or end of a route. The reported runner isn’t told who reported them.',
+      'Moderators see who reported what, and the reported station, run, comment or runner with its context, such as a runner’s latest comments. They see a reported run even if it is made private later, but never the start or end of its route. The reported runner isn’t told who reported them.',
     keptFor: 'Reports about you go with your account. Those that you made stay without your name.',
   },
   {

@@ -26,7 +26,7 @@ export default function HomePage(): ReactNode {
   return (
     <div className="my-auto grid gap-10 md:gap-16">
       <div className="flex items-center justify-between gap-10 pt-6">
-        <div className="grid max-w-lg gap-5">
+        <div className="grid max-w-xl gap-5">
           <h1 className="heading text-4xl sm:text-6xl">Your neighborhood runs here.</h1>
           <p className="text-lg text-muted">
             Lamppost records your runs and puts them on a weekly leaderboard at the end of your

@@ -1,6 +1,6 @@
 import { DECISIONS_BY_STATE, type Decision, type ModerationCase } from '@lamppost/core';
 import { Check, EyeOff, Undo2 } from 'lucide-react';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type MouseEvent, type ReactNode } from 'react';
 import { useDecision } from '../../src/reports/queries';
 import { EFFECT_OF_HIDING, wordsFor } from '../../src/reports/words';
 import { Button } from '../ui/Button';
@@ -14,7 +14,9 @@ export function Decisions({ item }: { item: ModerationCase }): ReactNode {
   const question = useRef<HTMLDialogElement>(null);
   const hide = wordsFor('hide', type).verb;
 
-  function start(decision: Decision): void {
+  function start(decision: Decision, { detail: clickCount }: MouseEvent): void {
+    // By a double click's second half, the next case may have moved under the pointer.
+    if (clickCount > 1) return;
     if (decision === 'hide') question.current?.showModal();
     else deciding.mutate(decision);
   }
@@ -29,7 +31,7 @@ export function Decisions({ item }: { item: ModerationCase }): ReactNode {
           icon={ICONS[decision]}
           busy={deciding.isPending && deciding.variables === decision}
           disabled={deciding.isPending}
-          onClick={() => start(decision)}
+          onClick={(event) => start(decision, event)}
         >
           {wordsFor(decision, type).verb}
         </Button>

@@ -16,7 +16,7 @@ export function Dialog({ ref, title, message, children }: DialogProps): ReactNod
     <dialog
       ref={ref}
       aria-labelledby={titleId}
-      className="card m-auto w-sm p-6 text-text backdrop:bg-on-lamp/70"
+      className="card m-auto w-sm p-6 text-text backdrop:bg-[#000a]"
     >
       <h2 id={titleId} className="heading text-2xl">
         {title}

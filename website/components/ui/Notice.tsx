@@ -16,7 +16,7 @@ export function Notice({ icon, title, message, children }: NoticeProps): ReactNo
     <div className="mx-auto grid max-w-sm justify-items-center gap-3 py-16 text-center">
       <IconTile icon={icon} size={60} />
       <h2 className="heading mt-1 text-xl">{title}</h2>
-      <p className="text-muted">{message}</p>
+      <p className="text-balance text-muted">{message}</p>
       {children}
     </div>
   );
