@@ -14,6 +14,12 @@ export function notBlocked(one: RunnerId, other: RunnerId): SQL {
   )`;
 }
 
+/** Selects, as `id`, everyone for whom `notBlocked` is false. */
+export function blockedWith(runner: RunnerId): SQL {
+  return sql`select _out.blocked_id as id from blocks _out where _out.blocker_id = ${runner}
+    union all select _in.blocker_id from blocks _in where _in.blocked_id = ${runner}`;
+}
+
 export function isFollowing(follower: RunnerId, followee: RunnerId): SQL {
   return sql`exists (
     select from follows _f
