@@ -4,14 +4,22 @@ import { applyChange } from '../applyChange';
 import { changeRelationship } from '../changeRelationship';
 import { runnerKeys } from '../keys';
 
-const jon = { id: 'jon', displayName: 'Jon', approvesFollowers: false, outgoing: 'none', incoming: 'following' };
+const jon = {
+  id: 'jon',
+  displayName: 'Jon',
+  approvesFollowers: false,
+  outgoing: 'none',
+  incoming: 'following',
+};
 const profile = { ...jon, followerCount: 3, showsLists: true };
 const pagesOf = (...items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
 const onJon = (action) => ({ viewerId: 'me', runnerId: 'jon', action });
 
 let queryClient;
 beforeEach(() => {
-  queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } } });
+  queryClient = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
 });
 const tap = (action, call) => changeRelationship({ call }, queryClient, onJon(action));
 
@@ -37,14 +45,22 @@ test('the server’s answer overrules the guess, wherever the runner shows', asy
   queryClient.setQueryData(runnerKeys.profile('jon'), profile);
   queryClient.setQueryData(['contacts', 'matches'], [{ person: jon, savedAs: 'Jonny' }]);
   await tap('follow', async () => ({ outgoing: 'requested' }));
-  expect(queryClient.getQueryData(runnerKeys.profile('jon'))).toMatchObject({ outgoing: 'requested', followerCount: 3 });
-  expect(queryClient.getQueryData(['contacts', 'matches'])).toMatchObject([{ person: { outgoing: 'requested' }, savedAs: 'Jonny' }]);
+  expect(queryClient.getQueryData(runnerKeys.profile('jon'))).toMatchObject({
+    outgoing: 'requested',
+    followerCount: 3,
+  });
+  expect(queryClient.getQueryData(['contacts', 'matches'])).toMatchObject([
+    { person: { outgoing: 'requested' }, savedAs: 'Jonny' },
+  ]);
 });
 
 test('an older answer that arrives late does not take the follow back', async () => {
   let answer;
   const queryKey = runnerKeys.search('jon');
-  const searching = queryClient.fetchQuery({ queryKey, queryFn: () => new Promise((resolve) => (answer = resolve)) });
+  const searching = queryClient.fetchQuery({
+    queryKey,
+    queryFn: () => new Promise((resolve) => (answer = resolve)),
+  });
   await tap('follow', async () => ({ outgoing: 'following' }));
   answer({ items: [jon] });
   await searching;
