@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { statement } from '../db/statement';
 import type { Context } from '../platform/context';
 import type { Viewer } from '../platform/feature';
+import { accountErased } from './erased';
 import { prolongSession, sessionExpiry, tokenHashOf } from './sessions';
 
 interface SessionRow {
@@ -44,7 +45,7 @@ export async function authenticate(
   const tokenHash = tokenHashOf(ctx, token);
   const [session] = await findSession(ctx.db, { tokenHash });
   if (!session || session.expiresAt <= ctx.clock.now()) throw signedOut();
-  if (session.userId === null) throw new ApiError('erased', 'This account has been erased.');
+  if (session.userId === null) throw accountErased();
   if (session.revoked) throw signedOut();
   checkStanding(session, access);
   if (session.expiresAt < sessionExpiry(ctx)) await prolongSession(ctx, tokenHash);
