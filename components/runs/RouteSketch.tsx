@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { sketchPath, type SketchBox } from '@/src/feed/sketchPath';
 import { radius, themedStyles, usePalette } from '@/src/theme';
 
-const BOX: SketchBox = { width: 316, height: 130, margin: 16 };
+const BOX: SketchBox = { width: 316, height: 140, margin: 14 };
 
 /** A thumbnail of a route that is given as encoded segments. An empty route takes no room. */
 export function RouteSketch({ route }: { route: readonly string[] }): ReactNode {
@@ -17,7 +17,7 @@ export function RouteSketch({ route }: { route: readonly string[] }): ReactNode 
   const line = { d: path, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
     <View aria-hidden style={styles.ground}>
-      <Svg width="100%" height={BOX.height} viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
         {/* The lamp's color alone is too faint on a light ground. */}
         <Path {...line} stroke={colors.onLamp} strokeWidth={5.5} />
         <Path {...line} stroke={colors.lamp} strokeWidth={3.5} />
@@ -27,5 +27,9 @@ export function RouteSketch({ route }: { route: readonly string[] }): ReactNode 
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: { borderRadius: radius.small, backgroundColor: colors.raised },
+  ground: {
+    aspectRatio: BOX.width / BOX.height,
+    borderRadius: radius.small,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -22,7 +22,7 @@ const mainStats = (run: MainFigures): { label: string; value: string; unit?: str
 
 const SENSOR_STATS = [
   { figure: 'elevGainM', label: 'Climb', unit: 'm' },
-  { figure: 'avgHr', label: 'Avg heart rate', unit: 'bpm' },
+  { figure: 'avgHr', label: 'Heart rate', unit: 'bpm' },
   { figure: 'maxHr', label: 'Max heart rate', unit: 'bpm' },
   { figure: 'avgCadenceSpm', label: 'Cadence', unit: 'spm' },
 ] as const;

@@ -1,4 +1,4 @@
-import { formatDuration, formatKm, formatPace, NO_VALUE, type Split } from '@lamppost/core';
+import { formatKm, formatPace, NO_VALUE, type Split } from '@lamppost/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -42,7 +42,7 @@ export function Splits({ splits }: { splits: Split[] }): ReactNode {
               </Text>
               {split.partial && (
                 <Text variant="small" tone="muted">
-                  Partial, {formatDuration(split.timeS)}
+                  Partial
                 </Text>
               )}
             </View>
@@ -66,6 +66,6 @@ export function Splits({ splits }: { splits: Split[] }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   row: { paddingVertical: space.sm + 2 },
   ruled: { borderTopWidth: 1, borderColor: colors.border },
-  lead: { flex: 1.6 },
+  lead: { flex: 1 },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

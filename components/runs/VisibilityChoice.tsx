@@ -10,12 +10,12 @@ const WORDS: Record<Visibility, { label: string; detail: string }> = {
   public: {
     label: 'Public',
     detail:
-      'Every runner, with the route’s start and end hidden. At a station, its leaderboard and the map show everyone who you are.',
+      'Every runner, with the route’s start and end hidden. At a station, everyone sees you on its leaderboard and on the map.',
   },
   followers: {
     label: 'Followers',
     detail:
-      'Your followers, with the route’s start and end hidden. At a station, it shows who you are to them alone.',
+      'Your followers, with the route’s start and end hidden. At a station, this run names you only to them.',
   },
   private: {
     label: 'Private',

@@ -143,11 +143,19 @@ test('the owner reads a run’s comments, edits it and deletes it', async ({ ser
   await expect(phone.page).toHaveURL(/\/friends$/);
 });
 
-test('the feed pages to its end, and stays readable offline', async ({ server, openPhone }) => {
+test('the feed mutes, pages to its end, and stays readable offline', async ({
+  server,
+  openPhone,
+}) => {
   const { nora, mia } = await noraFollowsMia(server);
   for (let number = 1; number <= 23; number++)
     await saveRun(server, mia, { title: `Run ${number}`, distanceM: 300 });
   const phone = await openPhone({ runner: nora, path: '/feed' });
+
+  await phone.button('Run options').first().click();
+  await phone.answerDialog('Mute runner');
+  await expect(phone.text('Follow runners or run at a station')).toBeVisible();
+  await phone.tap('Undo');
 
   await phone.role('article', 'Run 1').hover();
   await expect(async () => {

@@ -7,9 +7,9 @@ import {
   type RunView,
 } from '@lamppost/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { usePages, type Pages } from '@/src/hooks/usePages';
-import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { useServices } from '@/src/hooks/useServices';
 import { useAccount } from '@/src/store/accountStore';
 import { choose, type DialogChoice } from '@/src/store/dialogStore';
@@ -21,7 +21,9 @@ export function useComments(id: string): Pages<Page<RunComment>> {
   const comments = usePages(['comments', id], (cursor) =>
     api.call(feedApi.comments, { params: { id }, query: { cursor } }),
   );
-  useRefetchOnReturn(comments.refetch);
+  const { refetch } = comments;
+  // The run is fetched each time that it shows, and the list must agree with its count.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return comments;
 }
 

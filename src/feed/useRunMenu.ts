@@ -1,5 +1,6 @@
 import type { RunView } from '@lamppost/core';
 import { router } from 'expo-router';
+import { useRelationshipAction } from '@/src/friends/following/useRelationshipAction';
 import { useAccount } from '@/src/store/accountStore';
 import { askFirst, choose } from '@/src/store/dialogStore';
 import { showFailure, showToast } from '@/src/store/toastStore';
@@ -11,13 +12,22 @@ const OWNER_CHOICES = [
 ] as const;
 
 const VIEWER_CHOICES = [
-  { value: 'profile', label: 'View profile' },
+  { value: 'mute', label: 'Mute runner' },
   { value: 'report', label: 'Report run' },
 ] as const;
 
 export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<void> {
   const isOwn = useAccount().id === run.runner.id;
   const removeRun = useRunRemoval();
+  const act = useRelationshipAction(run.runner);
+
+  function mute(): void {
+    showToast(`${run.runner.displayName}’s runs won’t show in your feed.`, {
+      label: 'Undo',
+      onPress: () => void act('unmute'),
+    });
+    void act('mute');
+  }
 
   async function remove(): Promise<void> {
     const atStation = run.station ? `, and so does what it added at ${run.station.name}` : '';
@@ -35,7 +45,7 @@ export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<
   const actions = {
     edit: () => router.push(`/runs/${run.id}/edit`),
     remove: () => void remove().catch(showFailure),
-    profile: () => router.push(`/runners/${run.runner.id}`),
+    mute,
     report: () => router.push(`/report?type=run&id=${run.id}`),
   };
 
