@@ -32,6 +32,17 @@ const ON_QUICK_RUN: Exchange[] = [
   ['I could keep up with that. On my bike.'],
 ];
 
+/** The clock cannot go back, so this spreads what was just said over the hours after each run. */
+const BACKDATING = `
+  update comments set created_at = earlier.at from (
+    select c.id, r.ended_at + least(c.created_at - r.ended_at, '5 hours')
+      * cume_dist() over (partition by r.id order by c.created_at) * 0.9 as at
+    from comments c join runs r on r.id = c.run_id
+  ) earlier where earlier.id = comments.id;
+  update notifications n set created_at = c.created_at from comments c where c.id = n.comment_id;
+  update notifications n set created_at = r.ended_at + least(n.created_at - r.ended_at, '5 hours') * random()
+  from runs r where r.id = n.run_id and n.kind = 'cheer'`;
+
 /** A number from 0 to 1 that is the same in every demo. */
 function luckOf(...subject: (string | number)[]): number {
   return createHash('sha256').update(subject.join()).digest().readUInt32BE() / 2 ** 32;
@@ -48,7 +59,7 @@ function exchangesOn(run: RunView): Exchange[] {
 }
 
 /** Each runner reads the top of their feed, cheers most of it, and says something now and then. */
-export async function seedReactions(_server: DevServer, cast: Cast): Promise<void> {
+export async function seedReactions(server: DevServer, cast: Cast): Promise<void> {
   const unsaid = new Map<string, Exchange[]>();
 
   async function converse(reader: RunnerClient, run: RunView): Promise<void> {
@@ -69,4 +80,5 @@ export async function seedReactions(_server: DevServer, cast: Cast): Promise<voi
   }
 
   await Promise.all(Object.values(cast).map(readFeed));
+  await server.ctx.db.$client.query(BACKDATING);
 }
