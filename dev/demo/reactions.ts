@@ -6,8 +6,9 @@ import { cheerOn, commentOn } from '../testing/reactions';
 import type { Cast } from './cast';
 import type { DemoName } from './people';
 
+const PAGES_READ = 3;
 const CHEER_CHANCE = 0.6;
-const COMMENT_CHANCE = 0.16;
+const COMMENT_CHANCE = 0.12;
 const LONG_RUN_M = 9000;
 const QUICK_PACE_S_PER_KM = 300;
 
@@ -70,15 +71,16 @@ export async function seedReactions(server: DevServer, cast: Cast): Promise<void
     if (reply) await commentOn(cast[run.runner.displayName as DemoName], run, reply);
   }
 
-  async function readFeed(reader: RunnerClient): Promise<void> {
-    const { items } = await reader.call(feedApi.feed, { query: {} });
+  async function readFeed(reader: RunnerClient, pages: number, cursor?: string): Promise<void> {
+    const { items, nextCursor } = await reader.call(feedApi.feed, { query: { cursor } });
     for (const run of items.filter(({ runner }) => runner.id !== reader.id)) {
       const luck = luckOf(reader.name, run.runner.displayName, run.distanceM);
       if (luck < CHEER_CHANCE) await cheerOn(reader, run);
       if (luck < COMMENT_CHANCE) await converse(reader, run);
     }
+    if (nextCursor && pages > 1) await readFeed(reader, pages - 1, nextCursor);
   }
 
-  await Promise.all(Object.values(cast).map(readFeed));
+  await Promise.all(Object.values(cast).map((reader) => readFeed(reader, PAGES_READ)));
   await server.ctx.db.$client.query(BACKDATING);
 }
