@@ -6,6 +6,13 @@ import { runVisible, type RunnerId } from '../visibility';
 /** Farthest first, then whoever got there first. The id only keeps a dead heat in one order. */
 export const rankingOrder = sql`entry.distance_m desc, entry.reached_at, entry.user_id`;
 
+/**
+ * The first rows of a board. The subquery hides the limit from the planner, which would otherwise
+ * judge by the average board and sort a large one whole, instead of reading the index's start.
+ */
+export const topOfBoard = (count: number): SQL =>
+  sql`order by ${rankingOrder} limit (select ${sql.raw(String(count))})`;
+
 const runOf = (visibility: SQL): SQL =>
   sql`lateral (select entry.user_id, false as hidden, ${visibility} as visibility)`;
 

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { statement } from '../db/statement';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
-import { notBlocked, runnerJson, type RunnerId } from '../visibility';
+import { blockedWith, runnerJson, type RunnerId } from '../visibility';
 import { isStanding } from './area';
-import { joinRunnerAndRuns, rankingOrder, seesEveryRun, seesSomeRun } from './entries';
+import { joinRunnerAndRuns, rankingOrder, seesEveryRun, seesSomeRun, topOfBoard } from './entries';
 import { weekKeyAt } from './weeks';
 
 const PAGE_SIZE = 25;
@@ -25,7 +25,7 @@ interface Values {
 /** Ranks close up over the rows that a block leaves out, since a gap would tell of the block. */
 const entriesShownTo = (viewer: RunnerId): SQL => sql`leaderboard_entries entry
   where entry.station_id = board.station_id and entry.week_key = board.week_key
-    and ${notBlocked(viewer, sql`entry.user_id`)}`;
+    and entry.user_id <> all(array(${blockedWith(viewer)}))`;
 
 const rowJson = (viewer: RunnerId): SQL => sql`json_build_object(
   'rank', entry.rank,
@@ -45,7 +45,7 @@ const boardPage = statement<Values, { weekKey: string; rows: BoardRow[]; own: Bo
         select ${rowJson(viewerId)} from (
           select entry.*, row_number() over (order by ${rankingOrder} rows unbounded preceding) as rank
           from ${entriesShownTo(viewerId)}
-          order by ${rankingOrder} offset ${afterRank} limit ${sql.raw(String(PAGE_SIZE + 1))}
+          ${topOfBoard(PAGE_SIZE + 1)} offset ${afterRank}
         ) entry ${joinRunnerAndRuns}
         order by entry.rank
       )) as rows,

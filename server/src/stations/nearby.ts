@@ -4,10 +4,10 @@ import { statement } from '../db/statement';
 import type { Context } from '../platform/context';
 import { runnerJson } from '../visibility';
 import { boxAround, standsIn, stationColumns, type Box } from './area';
-import { joinRunnerAndRuns, rankingOrder, seesSomeRun } from './entries';
+import { joinRunnerAndRuns, seesSomeRun, topOfBoard } from './entries';
 import { resetAfter, weekKeyAt } from './weeks';
 
-const AVATARS_PER_PIN = sql.raw('3');
+const AVATARS_PER_PIN = 3;
 
 const pinsIn = statement<Box & { viewerId: string; now: Date }, NearbyStation>(
   (values) => sql`
@@ -17,7 +17,7 @@ const pinsIn = statement<Box & { viewerId: string; now: Date }, NearbyStation>(
         select ${runnerJson()} from leaderboard_entries entry ${joinRunnerAndRuns}
         where entry.station_id = week.station_id and entry.week_key = week.week_key
           and ${seesSomeRun(values.viewerId)}
-        order by ${rankingOrder} limit ${AVATARS_PER_PIN}
+        ${topOfBoard(AVATARS_PER_PIN)}
       )) as runners
     from stations
     left join station_weeks week on week.station_id = stations.id and week.week_key = ${weekKeyAt(values.now)}
