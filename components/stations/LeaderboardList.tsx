@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardSlice } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
 import { shownData } from '@/components/ui/QueryStates';
 import { useLeaderboard } from '@/src/stations/useStation';
-import { BORDER_WIDTH, space } from '@/src/theme';
+import { space } from '@/src/theme';
 import { LeaderboardRow } from './LeaderboardRow';
 
 interface LeaderboardListProps {
@@ -36,13 +37,13 @@ export function LeaderboardList({
       />
       {own && ranksInView?.includes(own.rank) === false && (
         <View role="region" aria-label="Your place" style={styles.pinned}>
-          <LeaderboardRow row={own} />
+          <CardSlice isFirst={false} isLast>
+            <LeaderboardRow row={own} />
+          </CardSlice>
         </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: space.gutter + space.lg + BORDER_WIDTH, paddingTop: space.sm },
-});
+const styles = StyleSheet.create({ pinned: { paddingHorizontal: space.gutter } });

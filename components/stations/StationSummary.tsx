@@ -1,5 +1,8 @@
 import { formatKm, formatWait, SECOND_MS, type StationDetail } from '@lamppost/core';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Stat } from '@/components/ui/Stat';
@@ -28,6 +31,15 @@ export function StationSummary({ station }: { station: StationDetail }): ReactNo
         <Stat label="This week" value={formatTotal(station.thisWeek.totalDistanceM)} unit="km" />
         <Stat label="All time" value={formatTotal(station.totalDistanceM)} unit="km" />
       </Row>
+      {station.renameUntil !== null && (
+        <Button
+          label="Rename station"
+          icon={Pencil}
+          variant="outline"
+          size="small"
+          onPress={() => router.navigate(`/stations/${station.id}/rename`)}
+        />
+      )}
     </Card>
   );
 }

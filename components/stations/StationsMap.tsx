@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useNow } from '@/src/hooks/useNow';
 import { useMapCamera } from '@/src/stations/useMapCamera';
 import type { NearbyStations } from '@/src/stations/useNearbyStations';
-import { RAISED_SHADOW, space, themedStyles } from '@/src/theme';
+import { BORDER_WIDTH, RAISED_SHADOW, space, themedStyles } from '@/src/theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { runnerMarker, stationMarker } from './markers';
 
@@ -67,6 +67,6 @@ export function StationsMap({ nearby, position, children }: StationsMapProps): R
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.raised },
   overlay: { padding: space.lg, gap: space.md, pointerEvents: 'box-none' },
-  recenter: { alignSelf: 'flex-end' },
+  recenter: { alignSelf: 'flex-end', borderWidth: BORDER_WIDTH, borderColor: colors.border },
   card: { flexShrink: 1, marginTop: 'auto', paddingTop: space.xs + 2, boxShadow: RAISED_SHADOW },
 }));

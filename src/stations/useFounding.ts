@@ -53,12 +53,13 @@ export function useFounding(runner: LatLon): Founding {
       try {
         return await api.call(stationsApi.found, { body: { ...pin, name } });
       } catch (error) {
-        // Someone else was quicker, and the preview will now show their station.
         if (hasErrorCode(error, 'conflict')) void preview.refetch();
         throw error;
       }
     },
     onSaved: ({ id }) => router.replace(`/stations/${id}`),
   });
-  return { pin, movePin, preview, form };
+  // The preview tells of a conflict, and stops once the pin is dragged clear.
+  const error = hasErrorCode(form.error, 'conflict') ? null : form.error;
+  return { pin, movePin, preview, form: { ...form, error } };
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { MapCamera } from '@/src/devices/map';
 import { useMapArea } from '@/src/maps/useMapArea';
 
-const VIEW_RADIUS_M = 500;
+const VIEW_RADIUS_M = 420;
 
 /** Moves with the search's center. With none, it shows all of the server's map area. */
 export function useMapCamera(center: LatLon | null): {

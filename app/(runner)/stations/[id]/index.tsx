@@ -1,9 +1,10 @@
 import { hasErrorCode } from '@lamppost/core';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { StartRunHere } from '@/components/stations/StartRunHere';
-import { StationActions } from '@/components/stations/StationActions';
 import { StationBoards } from '@/components/stations/StationBoards';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryFallback, shownData } from '@/components/ui/QueryStates';
 import { Screen } from '@/components/ui/Screen';
 import { usePosition } from '@/src/location/usePosition';
@@ -18,12 +19,13 @@ export default function StationScreen(): ReactNode {
   // The phone's own copy names the station and starts a run there without a connection.
   const kept = useNearbyStations(position).stations.find((station) => station.id === id);
   const station = hasErrorCode(query.error, 'notFound') ? undefined : (detail ?? kept);
+  const report = (): void => router.navigate(`/report?type=station&id=${id}`);
 
   return (
     <Screen
       fixed={detail !== undefined}
       title={station?.name ?? 'Station'}
-      actions={detail && <StationActions station={detail} />}
+      actions={detail && <IconButton icon={Flag} label="Report station" onPress={report} />}
       footer={station && <StartRunHere station={station} position={position} />}
     >
       {detail ? <StationBoards station={detail} /> : <QueryFallback query={query} />}
