@@ -3,6 +3,8 @@ import { capture, DESKTOP } from '../support/capture';
 import { test } from '../support/website';
 
 test('the public pages', async ({ server, site: page }) => {
+  await page.goto('/404.html');
+  await capture({ page }, 'site-not-found');
   await page.goto('/runner/');
   await capture({ page }, 'site-broken-link');
 
