@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { feedApi, runsApi, stationsApi, toPositionParam, type RunView } from '@lamppost/core';
+import { runsApi, stationsApi, toPositionParam, type RunView } from '@lamppost/core';
 import type { RunnerClient } from '../server/client';
 import type { DevServer } from '../server/devServer';
 import { appointModerator, decideOn, report } from '../testing/moderation';
+import { commentOn } from '../testing/reactions';
 import type { Cast } from './cast';
 import { DEMO_HOME, MODERATOR_EMAIL } from './people';
 
@@ -34,14 +34,11 @@ export async function seedReports(server: DevServer, cast: Cast): Promise<void> 
     throw new Error('The demo has too few public runs or stations to report');
   }
 
-  const advertiseOn = ({ id }: RunView): Promise<{ id: string }> =>
-    spammer.call(feedApi.comment, { params: { id }, body: { id: randomUUID(), text: ADVERT } });
-
-  const oldAdvert = await advertiseOn(spammedBefore);
+  const oldAdvert = await commentOn(spammer, spammedBefore, ADVERT);
   await report(paul, 'comment', oldAdvert);
   await decideOn(moderator, oldAdvert, 'hide');
 
-  const advert = await advertiseOn(spammed);
+  const advert = await commentOn(spammer, spammed, ADVERT);
   await report(paul, 'comment', advert);
   await report(clara, 'comment', advert, 'The same ad keeps turning up under runs.');
   await report(clara, 'run', doubted, 'I think I saw him on a scooter for half of this.');

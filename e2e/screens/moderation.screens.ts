@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { feedApi, mediaApi, movedBy } from '@lamppost/core';
+import { mediaApi, movedBy } from '@lamppost/core';
 import { revokeModerator } from '@lamppost/server/moderation/commands';
 import sharp from 'sharp';
 import { DEMO_HOME, DEMO_NAMES, MODERATOR_EMAIL } from '../../dev/demo/people';
 import { appointModerator, report } from '../../dev/testing/moderation';
+import { commentOn } from '../../dev/testing/reactions';
 import { foundStation } from '../../dev/testing/stations';
 import { saveRun } from '../../dev/testing/tracks';
 import { capture, DESKTOP } from '../support/capture';
@@ -17,10 +17,8 @@ async function fillQueue(server) {
   );
   const station = await foundStation(mia, 'Städtle Corner', DEMO_HOME);
   const run = await saveRun(server, mia, { distanceM: 3400, laps: 1, paceSPerKm: 165 });
-  const say = (author, text) =>
-    author.call(feedApi.comment, { params: { id: run.id }, body: { id: randomUUID(), text } });
-  await say(others[0], 'What a pace! 🔥');
-  const advert = await say(sam, 'Cheap running shoes, <b>70% off</b> today only!!!');
+  await commentOn(others[0], run, 'What a pace! 🔥');
+  const advert = await commentOn(sam, run, 'Cheap running shoes, <b>70% off</b> today only!!!');
   const photo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
   await sam.call(mediaApi.upload, {
     query: { kind: 'avatar' },
@@ -71,7 +69,11 @@ test('the console', async ({ server, site: page }) => {
   await shoot('empty');
 
   const founder = await fillQueue(server);
-  await page.reload({ waitUntil: 'networkidle' });
+  // The server draws each scheme's tiles when they are first asked for.
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.reload({ waitUntil: 'networkidle' });
+  }
   await shoot('queue', TALL);
   await capture({ page }, 'console-queue-narrow');
 

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { feedApi } from '@lamppost/core';
 import { DEMO_HOME, MODERATOR_EMAIL } from '../../dev/demo/people';
 import { appointModerator, caseAbout, report } from '../../dev/testing/moderation';
+import { commentOn } from '../../dev/testing/reactions';
 import { boardSeenBy, foundStation } from '../../dev/testing/stations';
 import { saveRun } from '../../dev/testing/tracks';
 import { caseCard, expect, press, signInToConsole, test } from '../support/website';
@@ -68,10 +67,7 @@ test('the console shows whatever runners type as they typed it', async ({ server
   const [author, reporter] = await Promise.all([server.signUp(name), server.signUp(reversing)]);
   const station = await foundStation(author, name, DEMO_HOME);
   const run = await saveRun(server, author, { title: name });
-  const comment = await author.call(feedApi.comment, {
-    params: { id: run.id },
-    body: { id: randomUUID(), text },
-  });
+  const comment = await commentOn(author, run, text);
   const targets = { station, run, comment, runner: author };
   for (const [type, target] of Object.entries(targets)) await report(reporter, type, target, text);
 

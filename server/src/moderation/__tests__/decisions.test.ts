@@ -8,12 +8,13 @@ import {
   runsApi,
 } from '@lamppost/core';
 import { appointModerator, caseAbout, decideOn, report } from '@lamppost/dev/testing/moderation';
+import { commentOn } from '@lamppost/dev/testing/reactions';
 import { boardSeenBy, foundStation, stationSeenBy } from '@lamppost/dev/testing/stations';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 import { io } from 'socket.io-client';
 import { afterAll, expect, test } from 'vitest';
-import { commentOn, setScene } from './scene';
+import { setScene } from './scene';
 
 const server = await startTestServer();
 afterAll(server.stop);

@@ -1,14 +1,14 @@
 import { feedApi, followingApi, hasErrorCode, moderationApi, runsApi } from '@lamppost/core';
 import { appointModerator, caseAbout, report } from '@lamppost/dev/testing/moderation';
+import { commentOn } from '@lamppost/dev/testing/reactions';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { commentOn, setScene } from './scene';
+import { setScene } from './scene';
 
 const server = await startTestServer();
 afterAll(server.stop);
-const moderator = await appointModerator(server);
 
 const WRONG_COUNTS = `
   with here as (select id from users where present),
@@ -32,6 +32,7 @@ const WRONG_COUNTS = `
   )`;
 
 async function possibleSteps() {
+  const moderator = await appointModerator(server);
   const { mia, jon, eva, site, station, run, comment } = await setScene(server);
   const second = await saveRun(server, jon, { from: site, distanceM: 1000, visibility: 'public' });
   const steps = [() => jon.call(runsApi.remove, { params: { id: second.id } })];

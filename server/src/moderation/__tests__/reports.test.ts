@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { decodeRoute, followingApi, metersBetween, moderationApi, runsApi } from '@lamppost/core';
 import { appointModerator, caseAbout, decideOn, report } from '@lamppost/dev/testing/moderation';
+import { commentOn } from '@lamppost/dev/testing/reactions';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { afterAll, expect, test } from 'vitest';
-import { commentOn, setScene } from './scene';
+import { setScene } from './scene';
 
 const server = await startTestServer();
 afterAll(server.stop);

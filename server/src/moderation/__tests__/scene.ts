@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { feedApi, movedBy } from '@lamppost/core';
+import { movedBy } from '@lamppost/core';
+import { commentOn } from '@lamppost/dev/testing/reactions';
 import { foundStation } from '@lamppost/dev/testing/stations';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 
 let sites = 0;
-
-export const commentOn = (author, { id }, text) =>
-  author.call(feedApi.comment, { params: { id }, body: { id: randomUUID(), text } });
 
 /** Mia runs from a station of her own, Jon comments, and Eva looks on. */
 export async function setScene(server, { visibility = 'public' } = {}) {
