@@ -46,7 +46,7 @@ export function readOwnNumber(typed: string, region: string | null): string {
     new ApiError('invalid', message, { field: 'value' });
 
   const [number, another] = phoneMatchKeys(typed, { region });
-  if (another) throw refusal('Enter one number only.');
+  if (another) throw refusal('Enter one number only, starting with + and its country code.');
   const type = number && parsePhoneNumberFromString(number)?.getType();
   if (!number || !type) throw refusal(whyUnreadable(typed, { region }));
   if (type === 'FIXED_LINE') throw refusal('That’s a landline. Enter a number that gets texts.');

@@ -1,6 +1,6 @@
 import type { NumberType } from 'libphonenumber-js/max';
 import { knownReading, readingsOf, type DialingHome, type Reading } from './phoneReadings';
-import { numberStretches, toDialed } from './phoneText';
+import { numberStretches, toDialed, type Dialed } from './phoneText';
 
 export type { DialingHome };
 
@@ -26,6 +26,17 @@ function looksLikeNewRange({ phone }: Reading): boolean {
   );
 }
 
+/**
+ * A foreign mobile that has lost its plus can pass for a long landline, and one saved with 00 for
+ * another number behind a carrier's exit code. Such digits get both keys.
+ */
+function mobilesInDisguise({ type }: Reading, dialed: Dialed, home: DialingHome): Reading[] {
+  const { digits, hasPlus } = dialed;
+  const isBareLandline = type === 'FIXED_LINE' && !digits.startsWith('0');
+  if (hasPlus || !(isBareLandline || digits.startsWith('00'))) return [];
+  return [...readingsOf(dialed, home)].filter((other) => other.type?.endsWith('MOBILE'));
+}
+
 function twoNumbersSideBySide(stretch: string, home: DialingHome): Reading[] | undefined {
   for (const { index } of stretch.matchAll(/ +/g)) {
     const first = knownReading(toDialed(stretch.slice(0, index)), home);
@@ -39,7 +50,7 @@ function twoNumbersSideBySide(stretch: string, home: DialingHome): Reading[] | u
 function numbersIn(stretch: string, home: DialingHome): Reading[] {
   const dialed = toDialed(stretch);
   const whole = knownReading(dialed, home);
-  if (whole) return [whole];
+  if (whole) return [whole, ...mobilesInDisguise(whole, dialed, home)];
 
   for (const separator of SEPARATORS_CLEAREST_FIRST) {
     const parts = stretch.split(separator);

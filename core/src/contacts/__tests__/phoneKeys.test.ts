@@ -28,6 +28,7 @@ test.each([
   ['+54 9 351 15 234 5678', 'US', ['+5493512345678']],
   ['+55 21 8123-4567', 'US', ['+5521981234567']],
   ['045 55 1234 5678', 'MX', ['+525512345678']],
+  ['41781234567', 'DE', ['+4941781234567', '+41781234567']],
   ['+44 7400 123456', null, ['+447400123456']],
   ['07400 123456', '419', []],
 ])('%j in %s', (typed, region, keys) => {
@@ -54,6 +55,14 @@ describe('for a mobile of any country', () => {
     for (const { region, phone } of mobiles) {
       for (const typed of [phone.formatNational(), phone.formatInternational(), phone.getURI()]) {
         expect(phoneMatchKeys(typed, { region }), `${typed} in ${region}`).toEqual([phone.number]);
+      }
+    }
+  });
+
+  test('00 reads as a plus, also where it begins a carrier’s exit code', () => {
+    for (const region of ['US', 'DE', 'SG', 'TH', 'KR', 'HK']) {
+      for (const { phone } of mobiles.filter((mobile) => mobile.phone.number.length > 10)) {
+        expect(phoneMatchKeys(phone.number.replace('+', '00'), { region })).toContain(phone.number);
       }
     }
   });
