@@ -35,8 +35,8 @@ function describeBacklog(
   const plan =
     next === last
       ? `We check the rest on ${next}.`
-      : `We go on each day from ${next}, and finish by ${last}.`;
-  return `${countOf(contactCount, 'contact is', 'contacts are')} left, as lookups are limited to keep numbers private. ${plan}`;
+      : `We check more each day from ${next}, and finish by ${last}.`;
+  return `${countOf(contactCount, 'contact is', 'contacts are')} left, because a daily limit protects everyone’s numbers. ${plan}`;
 }
 
 export function CheckStatus({ last }: { last: CheckResult | null }): ReactNode {

@@ -46,6 +46,7 @@ export function ContactMatches(): ReactNode {
           {matches.length > 0 ? (
             <MatchRows matches={matches} />
           ) : (
+            !isChecking &&
             connection.last && <NoMatches contactCount={connection.last.contactCount} />
           )}
           {isChecking ? <CheckProgress /> : <CheckStatus last={connection.last} />}

@@ -26,14 +26,14 @@ export function PrivacyStep({ onBack, onDone, audience, onAudience }: StepProps)
         />
       }
     >
-      <Text variant="title">You choose your company</Text>
+      <Text variant="title">Choose your circle</Text>
       <AudienceChoice
-        label="Who can find me by e-mail or number"
+        label="Who can find you by e-mail or number"
         value={audience}
         onChange={onAudience}
       />
       <Section
-        label="Who can follow me"
+        label="Who can follow you"
         note="In Settings you can change both, and keep your name out of search."
       >
         <FollowPolicyChoice />

@@ -19,7 +19,7 @@ export function DiscoverySettings(): ReactNode {
       <Card variant="rows">
         <ListRow
           icon={UserRoundSearch}
-          title="Who can find me"
+          title="Who can find you"
           detail="By number or e-mail address"
           onPress={() => router.push('/settings/discovery')}
         />

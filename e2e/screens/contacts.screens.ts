@@ -87,7 +87,7 @@ test('identifiers in Settings', async ({ server, openPhone }) => {
   await server.query(`update identifiers set audience = 'contacts', expires_at = now() + '9 days'`);
   const phone = await openPhone({ runner, path: '/settings' });
   await captureAt(phone, 'Connect contacts', 'settings-contacts');
-  await phone.tap(/^Who can find me/);
+  await phone.tap(/^Who can find you/);
   await captureAt(phone, 'still yours', 'identifiers');
   await phone.tap(/^\+1/);
   await captureAt(phone, 'Verified until', 'identifier');

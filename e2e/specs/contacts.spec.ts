@@ -124,7 +124,7 @@ test('Settings adds an address, narrows who finds it, and removes it', async ({
   const foundByJon = async () => (await checkBook(jon, [address])).matches.length;
   const phone = await openPhone({ runner: nora, path: '/settings' });
 
-  await phone.tap(/^Who can find me/);
+  await phone.tap(/^Who can find you/);
   await phone.tap('Add an address');
   await phone.type('E-mail', ' Nora.Work@example.org');
   await phone.tap('E-mail me a code');
@@ -132,7 +132,7 @@ test('Settings adds an address, narrows who finds it, and removes it', async ({
   await phone.role('radio', 'Anyone who has it').click();
   await phone.tap('E-mail me a code');
   await typeCode(phone, server, address);
-  await phone.tap(/^nora.work@example.org/);
+  await phone.tap(/^nora.work/);
   expect(await foundByJon()).toBe(1);
 
   await phone.role('radio', 'Only people in my contacts').click();

@@ -20,7 +20,7 @@ interface AudienceChoiceProps {
 }
 
 export function AudienceChoice({
-  label = 'Who can find me by it',
+  label = 'Who can find you by it',
   ...choice
 }: AudienceChoiceProps): ReactNode {
   return (

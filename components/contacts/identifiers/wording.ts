@@ -18,6 +18,8 @@ export const AUDIENCE_LABELS: Record<Audience, string> = {
 };
 
 export function shownValue({ kind, value }: Pick<Identifier, 'kind' | 'value'>): string {
-  // A number broken across lines is hard to check.
-  return kind === 'phone' ? formatPhoneNumber(value).replaceAll(' ', '\u00a0') : value;
+  // A number never breaks across lines, and a long address breaks before its @.
+  return kind === 'phone'
+    ? formatPhoneNumber(value).replaceAll(' ', '\u00a0')
+    : value.replace('@', '\u200b@');
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@lamppost/core';
+import type { ContactsAccess } from '@/src/devices/contacts';
 import type { CheckResult, ContactMatch } from './checkBook';
 
 export const CHECK_INTERVAL_MS = DAY_MS;
@@ -8,11 +9,19 @@ export interface Connection {
   version: 1;
   /** From when opening the app checks again. */
   dueAt: number;
+  /** The permission under which the latest check began. Changing it restarts the app on a phone. */
+  access: ContactsAccess | null;
   last: CheckResult | null;
   unseenHashes: string[];
 }
 
-export const NEW_CONNECTION: Connection = { version: 1, dueAt: 0, last: null, unseenHashes: [] };
+export const NEW_CONNECTION: Connection = {
+  version: 1,
+  dueAt: 0,
+  access: null,
+  last: null,
+  unseenHashes: [],
+};
 
 /** Nobody is new at the first check. After it, a find stays new until the runner has seen it. */
 export function afterCheck(connection: Connection, result: CheckResult): Connection {

@@ -93,7 +93,7 @@ export function createContactSync(basics: Basics<'contacts' | 'clock'>): Contact
 
     report({ progress: { done: 0, total: 0 }, error: null });
     try {
-      await amend({ dueAt: 0 });
+      await amend({ dueAt: 0, access });
       // This stops the check if the book was erased from elsewhere, which it must not undo.
       if (connection.last) await matches();
       const checked = await checkBook(basics, accountId, {
@@ -140,10 +140,11 @@ export function createContactSync(basics: Basics<'contacts' | 'clock'>): Contact
     async checkIfDue() {
       await loaded;
       const access = await contacts.access();
-      const { access: before, connection, progress } = state.getState();
+      const { connection, progress } = state.getState();
       state.setState({ access });
-      const isDue = !progress && connection !== null && connection.dueAt <= clock.now();
-      if (isDue || access !== before) await check();
+      if (!connection) return;
+      const isDue = !progress && connection.dueAt <= clock.now();
+      if (isDue || access !== connection.access) await check();
     },
 
     cancel() {

@@ -9,7 +9,7 @@ import { useIdentifiers } from '@/src/friends/contacts/useIdentifiers';
 export default function DiscoveryScreen(): ReactNode {
   const query = useIdentifiers();
   return (
-    <Screen title="Who can find me">
+    <Screen title="Who can find you">
       <Text tone="muted">
         People who have saved one of these can find you, if you let them. None shows on your
         profile.

@@ -98,6 +98,16 @@ test('reads nothing before the runner connects, and then at most daily on openin
   expect(server.books).toHaveLength(2);
 });
 
+test('a permission that changed while the app was closed is a reason to check', async () => {
+  const { contacts, server, connect, signIn, reopenAfter } = await startPhone();
+  await connect();
+  await signIn('jon');
+  contacts.access = async () => 'limited';
+  await signIn('nora');
+  await reopenAfter(HOUR_MS);
+  expect(server.books).toHaveLength(2);
+});
+
 test('a burst of edits is one check, and an edit made offline is checked on reconnect', async () => {
   const { book, online, server, connect } = await startPhone();
   await connect();
