@@ -85,6 +85,46 @@ CREATE TABLE "identifiers" (
 	CONSTRAINT "identifiers_user_id_kind_pk" PRIMARY KEY("user_id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"deletion_id" uuid NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_errands" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"deletion_id" uuid,
+	"kind" text NOT NULL,
+	"sealed" "bytea" NOT NULL,
+	"first_try_at" timestamp(3) with time zone,
+	"next_try_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "deletions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"requested_at" timestamp(3) with time zone NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL,
+	"step" text,
+	"last_error" text,
+	"counts" jsonb,
+	"erased_at" timestamp(3) with time zone,
+	CONSTRAINT "deletions_user_id_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "fresh_sign_ins" (
+	"token_hash" "bytea" PRIMARY KEY NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_position" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"applied" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cheers" (
 	"run_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -286,6 +326,10 @@ ALTER TABLE "contact_budgets" ADD CONSTRAINT "contact_budgets_user_id_users_id_f
 ALTER TABLE "contact_dismissals" ADD CONSTRAINT "contact_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_dismissals" ADD CONSTRAINT "contact_dismissals_dismissed_id_users_id_fk" FOREIGN KEY ("dismissed_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identifiers" ADD CONSTRAINT "identifiers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_actions" ADD CONSTRAINT "deletion_actions_deletion_id_deletions_id_fk" FOREIGN KEY ("deletion_id") REFERENCES "public"."deletions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_actions" ADD CONSTRAINT "deletion_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_errands" ADD CONSTRAINT "deletion_errands_deletion_id_deletions_id_fk" FOREIGN KEY ("deletion_id") REFERENCES "public"."deletions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletions" ADD CONSTRAINT "deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +376,12 @@ CREATE INDEX "contact_dismissals_dismissed_id_index" ON "contact_dismissals" USI
 CREATE INDEX "identifiers_lookup_key_index" ON "identifiers" USING btree ("lookup_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "identifiers_one_holder" ON "identifiers" USING btree ("lookup_key") WHERE kind <> 'signInEmail';--> statement-breakpoint
 CREATE INDEX "identifiers_remind_at_index" ON "identifiers" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "deletion_actions_created_at_id_index" ON "deletion_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "deletion_actions_deletion_id_index" ON "deletion_actions" USING btree ("deletion_id");--> statement-breakpoint
+CREATE INDEX "deletion_actions_moderator_id_index" ON "deletion_actions" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "deletion_errands_deletion_id_index" ON "deletion_errands" USING btree ("deletion_id");--> statement-breakpoint
+CREATE INDEX "deletions_due_at_index" ON "deletions" USING btree ("due_at") WHERE erased_at is null;--> statement-breakpoint
+CREATE INDEX "deletions_erased_at_id_index" ON "deletions" USING btree ("erased_at","id");--> statement-breakpoint
 CREATE INDEX "cheers_user_id_run_id_index" ON "cheers" USING btree ("user_id","run_id");--> statement-breakpoint
 CREATE INDEX "comments_run_id_created_at_id_index" ON "comments" USING btree ("run_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint

@@ -13,4 +13,11 @@ export const operationsApi = {
       offers: z.object({ apple: z.boolean(), phoneNumbers: z.boolean() }),
     }),
   }),
+  health: defineRoute({
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 503 without a database. An overdue deletion needs attention, not a restart.',
+    access: 'public',
+    response: z.object({ status: z.enum(['ok', 'attention']), overdueDeletions: z.int() }),
+  }),
 };

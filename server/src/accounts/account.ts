@@ -1,7 +1,7 @@
 import { searchKeysOf, notFound, type Account } from '@lamppost/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { onlyRow, type Queryable } from '../db/database';
-import { users } from '../db/schema';
+import { appleIds, users } from '../db/schema';
 import type { Context } from '../platform/context';
 import { avatarUrlOf } from '../visibility';
 
@@ -53,6 +53,21 @@ export async function readAccount(ctx: Context, db: Queryable, userId: string): 
     followPolicy: user.followPolicy,
     listed: user.listed,
   };
+}
+
+/** An Apple relay address is not the runner's own: it stops working with its Apple ID. */
+export async function waysInOf(
+  db: Queryable,
+  userId: string,
+): Promise<{ appleIds: number; ownAddress: boolean }> {
+  const rows = await db
+    .select({
+      appleIds: db.$count(appleIds, eq(appleIds.userId, userId)),
+      ownAddress: sql<boolean>`email_hash is not null and not email_is_relay`,
+    })
+    .from(users)
+    .where(eq(users.id, userId));
+  return onlyRow(rows);
 }
 
 export async function findUserByEmail(

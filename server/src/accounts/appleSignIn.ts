@@ -32,7 +32,7 @@ interface AppleIdentity {
 
 const nonceHashOf = (ctx: Context, nonce: string): Buffer => ctx.secrets.hash('apple nonce', nonce);
 
-export function appleSubjectHashOf(ctx: Context, subject: string): Buffer {
+function appleSubjectHashOf(ctx: Context, subject: string): Buffer {
   return ctx.secrets.hash('apple subject', subject);
 }
 
@@ -116,4 +116,20 @@ export async function confirmWithApple(
   if ((await renewAppleId(ctx.db, await verifyProof(ctx, proof))) !== userId) {
     throw new ApiError('invalid', 'That Apple Account doesn’t belong to this Lamppost account.');
   }
+}
+
+export async function ownerOfAppleId(
+  ctx: Context,
+  db: Queryable,
+  subject: string,
+): Promise<string | undefined> {
+  const [known] = await db
+    .select({ userId: appleIds.userId })
+    .from(appleIds)
+    .where(eq(appleIds.subjectHash, appleSubjectHashOf(ctx, subject)));
+  return known?.userId;
+}
+
+export async function forgetAppleId(ctx: Context, db: Queryable, subject: string): Promise<void> {
+  await db.delete(appleIds).where(eq(appleIds.subjectHash, appleSubjectHashOf(ctx, subject)));
 }

@@ -1,6 +1,6 @@
 import { accountsApi } from '@lamppost/core';
 import { lte } from 'drizzle-orm';
-import { appleNonces, codes, sessions } from '../db/schema';
+import { appleNonces, codes, freshSignIns, sessions } from '../db/schema';
 import { serve, type Feature } from '../platform/feature';
 import { changeAccount, readAccount } from './account';
 import { issueAppleNonce, signInWithApple } from './appleSignIn';
@@ -23,7 +23,7 @@ export const accountsFeature: Feature = {
   ],
 
   async sweep(ctx) {
-    for (const table of [codes, appleNonces, sessions]) {
+    for (const table of [codes, appleNonces, freshSignIns, sessions]) {
       await ctx.db.delete(table).where(lte(table.expiresAt, ctx.clock.now()));
     }
   },

@@ -1,7 +1,7 @@
-import { DAY_MS, type SignIn } from '@lamppost/core';
-import { eq } from 'drizzle-orm';
+import { CODE_LIFETIME_MINUTES, DAY_MS, MINUTE_MS, type SignIn } from '@lamppost/core';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/database';
-import { sessions } from '../db/schema';
+import { freshSignIns, sessions } from '../db/schema';
 import type { Context } from '../platform/context';
 import type { Viewer } from '../platform/feature';
 import { randomToken } from '../platform/secrets';
@@ -21,10 +21,27 @@ export function sessionExpiry(ctx: Context): number {
 
 export async function startSession(ctx: Context, db: Queryable, userId: string): Promise<SignIn> {
   const token = randomToken();
-  await db
-    .insert(sessions)
-    .values({ tokenHash: tokenHashOf(ctx, token), userId, expiresAt: sessionExpiry(ctx) });
-  return { token, account: await readAccount(ctx, db, userId) };
+  const tokenHash = tokenHashOf(ctx, token);
+  await db.insert(sessions).values({ tokenHash, userId, expiresAt: sessionExpiry(ctx) });
+  const account = await readAccount(ctx, db, userId);
+  if (account.standing === 'leaving') {
+    const expiresAt = ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS;
+    await db.insert(freshSignIns).values({ tokenHash, expiresAt });
+  }
+  return { token, account };
+}
+
+/** Until when this sign-in to a leaving account counts as a proof. Null if it does not. */
+export async function freshUntilOf(
+  ctx: Context,
+  db: Queryable,
+  { tokenHash }: Viewer,
+): Promise<number | null> {
+  const [fresh] = await db
+    .select()
+    .from(freshSignIns)
+    .where(and(eq(freshSignIns.tokenHash, tokenHash), gt(freshSignIns.expiresAt, ctx.clock.now())));
+  return fresh?.expiresAt ?? null;
 }
 
 export async function prolongSession(ctx: Context, tokenHash: Buffer): Promise<void> {

@@ -1,5 +1,6 @@
 import { operationsApi } from '@lamppost/core';
 import { serve, type Feature } from '../platform/feature';
+import { checkHealth } from './health';
 
 export const operationsFeature: Feature = {
   endpoints: [
@@ -11,5 +12,6 @@ export const operationsFeature: Feature = {
       },
       offers: { apple: apple !== null, phoneNumbers: sms !== null },
     })),
+    serve(operationsApi.health, checkHealth, { metered: false }),
   ],
 };

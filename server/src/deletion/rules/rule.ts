@@ -30,7 +30,7 @@ export interface TableRule {
   /** All that is left of an unlinked row, so that a new column is not kept by oversight. */
   keeps?: string[];
   /** What takes the place of the runner's words in an unlinked row. */
-  overwrites?: Record<string, string | null>;
+  overwrites?: Record<string, string>;
   /** Jobs carry the ids of its rows, and go with them. */
   hasJobs?: true;
   export: ExportSection | { omitted: string };

@@ -2,6 +2,7 @@ import type { TableRule } from './rule';
 
 const derived = { omitted: 'Counted from rows that are exported' };
 const secret = { omitted: 'Credentials' };
+const aboutOthers = { omitted: 'The operator’s log of decisions about other people' };
 const bookkeeping = { omitted: 'Bookkeeping that says nothing about the runner' };
 
 const impersonal = (why: string): TableRule => ({ erasure: why, export: bookkeeping });
@@ -14,7 +15,6 @@ export const TABLE_RULES: Record<string, TableRule> = {
   sessions: {
     erasure: { user_id: 'unlink' },
     keeps: ['token_hash', 'revoked', 'expires_at'],
-    overwrites: { fresh_until: null },
     export: secret,
   },
   apple_ids: { erasure: { user_id: 'delete' }, export: secret },
@@ -57,7 +57,12 @@ export const TABLE_RULES: Record<string, TableRule> = {
   moderation_actions: {
     erasure: { moderator_id: 'unlink', case_id: 'followsKey' },
     keeps: ['id', 'action', 'target_type', 'created_at'],
-    export: { omitted: 'The operator’s log of decisions about other people' },
+    export: aboutOthers,
+  },
+  deletion_actions: {
+    erasure: { moderator_id: 'unlink', deletion_id: 'namesNobody' },
+    keeps: ['id', 'action', 'reason', 'created_at'],
+    export: aboutOthers,
   },
   moderation_cases: {
     erasure: {
@@ -98,8 +103,17 @@ export const TABLE_RULES: Record<string, TableRule> = {
   },
 
   // The runner's own row goes last, in the transaction that leaves the receipt.
+  deletions: {
+    erasure: { user_id: 'followsKey' },
+    keeps: ['id', 'requested_at', 'due_at', 'step', 'last_error', 'counts', 'erased_at'],
+    export: bookkeeping,
+  },
   users: { erasure: { avatar_id: 'namesNobody', mask_seed: 'namesNobody' }, export: 'account' },
 
+  // Its sealed address or token goes when the errand is done or given up.
+  deletion_errands: { erasure: { deletion_id: 'namesNobody' }, export: secret },
+  fresh_sign_ins: impersonal('Token hashes, which last a quarter of an hour'),
+  ledger_position: impersonal('One number'),
   rate_limits: impersonal('Rows under the runner’s id, addresses and number go by `limits.forget`'),
   'pgboss.job': impersonal('Jobs about the runner and their rows go by `jobs.forget`'),
   'pgboss.archive': impersonal('Jobs about the runner and their rows go by `jobs.forget`'),
