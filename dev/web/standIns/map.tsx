@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@lamppost/core';
-import { Map as MapLibre } from 'maplibre-gl';
+import { LngLatBounds, Map as MapLibre } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { MapCamera, MapDevice, MapViewProps } from '@/src/devices/map';
 import { cameraBounds } from '@/src/devices/mapDrawing';
@@ -39,6 +39,15 @@ function openMap(container: HTMLElement, interactive: boolean): MapLibre {
   return map;
 }
 
+function show(map: MapLibre, camera: MapCamera, bottomInset: number): void {
+  const { west, south, east, north } = cameraBounds(camera);
+  const bounds = new LngLatBounds([west, south, east, north]);
+  const padding = { bottom: bottomInset };
+  const zoom = map.cameraForBounds(bounds, { padding })?.zoom ?? MIN_TILE_ZOOM;
+  // Just above a whole zoom, tiles are enlarged and blur.
+  map.fitBounds(bounds, { animate: false, padding, maxZoom: Math.round(zoom) });
+}
+
 /** Holds the camera's view through changes of size, until the runner moves the map. */
 function useCamera(map: MapLibre | null, camera: MapCamera, bottomInset: number): void {
   const abandoned = useRef<MapCamera>(null);
@@ -47,11 +56,7 @@ function useCamera(map: MapLibre | null, camera: MapCamera, bottomInset: number)
     if (!map) return;
     const fit = (): void => {
       if (camera === abandoned.current || map.getContainer().clientHeight <= bottomInset) return;
-      const { west, south, east, north } = cameraBounds(camera);
-      map.fitBounds([west, south, east, north], {
-        animate: false,
-        padding: { bottom: bottomInset },
-      });
+      show(map, camera, bottomInset);
     };
     const subscriptions = [
       map.on('resize', fit),
