@@ -1,5 +1,4 @@
 import type { surveyArea } from './osm/survey';
-import type { snapLine } from './snapping/snapLine';
 import type { drawTile } from './tiles/drawTile';
 
 // Each task loads its libraries on first use, so that a worker starts without them.
@@ -9,6 +8,3 @@ export const surveyMapArea: typeof surveyArea = async (input) =>
 
 export const drawMapTile: typeof drawTile = async (input) =>
   (await import('./tiles/drawTile')).drawTile(input);
-
-export const snapMapLine: typeof snapLine = async (input) =>
-  (await import('./snapping/snapLine')).snapLine(input);

@@ -13,6 +13,9 @@ import { idOfExtract, importedArea, importsFolder, locateArea, switchToArea } fr
 /** Every worker thread that draws holds the whole area in memory. */
 const MAX_EXTRACT_MB = 100;
 
+const causeOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
 async function readExtractFile(file: string): Promise<Buffer> {
   const found = await stat(file).catch((error: unknown) => {
     throw isMissingFile(error) ? new Error('There is no such file.') : error;
@@ -32,8 +35,7 @@ async function prepare(ctx: Context, files: AreaFiles): Promise<string> {
   const summary = `Imported ${countOf(streetCount, 'street')} and ${countOf(neighborhoods.length, 'neighborhood')}.`;
   return buildStreetGraph(files).then(
     () => summary,
-    (error: unknown) =>
-      `${summary} Routes will stay as recorded, since Valhalla failed:\n${String(error)}`,
+    (error: unknown) => `${summary} Routes will stay as recorded.\n${causeOf(error)}`,
   );
 }
 
@@ -66,8 +68,7 @@ export function importArea(ctx: Context, file: string): Promise<string> {
   return transaction(ctx.db, async (turn) => {
     await lock(turn, 'map import');
     const { id, summary } = await stage(ctx, file).catch((error: unknown) => {
-      const cause = error instanceof Error ? error.message : String(error);
-      throw new SetupError(`Can’t import ${file}. ${cause}\nThe map is unchanged.`);
+      throw new SetupError(`Can’t import ${file}. ${causeOf(error)}\nThe map is unchanged.`);
     });
     const replaced = await locateArea(ctx);
     await switchToArea(ctx, id);

@@ -1,12 +1,7 @@
 import { metersBetween, type LatLon } from '@lamppost/core';
 import polyline from '@mapbox/polyline';
 import { z } from 'zod';
-import { perArea } from '../area/derived';
-import { buildStreetGraph } from './streetGraph';
-import { valhallaConfig } from './valhallaConfig';
-
-/** For each pair of consecutive points, the way along the streets between them, if there is one. */
-export type Matcher = (points: LatLon[]) => Promise<(LatLon[] | undefined)[]>;
+import { traceAttributes } from './valhallaProcess';
 
 const REQUEST = {
   costing: 'pedestrian',
@@ -80,14 +75,12 @@ function waysOf(trace: Trace): (LatLon[] | undefined)[] {
   });
 }
 
-export const matcherOf = perArea(async (files): Promise<Matcher> => {
-  const { Actor } = await import('@valhallajs/valhallajs');
-  const actor = new Actor(valhallaConfig(await buildStreetGraph(files)));
-
-  return async (points) => {
-    const shape = points.map(({ lat, lon }) => ({ lat, lon }));
-    // Valhalla throws when it finds no street for any of the points.
-    const answer = await actor.traceAttributes({ ...REQUEST, shape }).catch(() => null);
-    return answer ? waysOf(traceSchema.parse(answer)) : [];
-  };
-});
+/** For each pair of consecutive points, the way along the streets between them, if there is one. */
+export async function matchStreets(
+  graphFolder: string,
+  points: LatLon[],
+): Promise<(LatLon[] | undefined)[]> {
+  const shape = points.map(({ lat, lon }) => ({ lat, lon }));
+  const answer = await traceAttributes(graphFolder, { ...REQUEST, shape });
+  return answer ? waysOf(traceSchema.parse(answer)) : [];
+}

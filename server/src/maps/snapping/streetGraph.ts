@@ -19,7 +19,10 @@ async function findBuilder(): Promise<string> {
 export async function buildStreetGraph(files: AreaFiles): Promise<string> {
   await deriveOnce(files, 'graph', async (folder) => {
     const config = JSON.stringify(valhallaConfig(folder));
-    await run(await findBuilder(), ['--inline-config', config, files.extract]);
+    const builder = await findBuilder().catch((cause: unknown) => {
+      throw new Error('Valhalla is not installed, or has no binary for this system.', { cause });
+    });
+    await run(builder, ['--inline-config', config, files.extract]);
   });
   return derivedPath(files, 'graph');
 }
