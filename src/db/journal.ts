@@ -1,4 +1,4 @@
-import type { RunForm, Track } from '@lamppost/core';
+import { notFound, type RunForm, type Track } from '@lamppost/core';
 import type { Devices } from '@/src/devices';
 import type { SqlValue } from '@/src/devices/sqlite';
 import { connect } from './connection';
@@ -12,6 +12,7 @@ export interface JournalRun extends Pick<Track, 'startedAt' | 'autoPause'> {
 
 export interface SavedRun extends JournalRun, RunForm {
   endedAt: number;
+  savedAt: number;
 }
 
 export interface Pause {
@@ -30,7 +31,7 @@ export interface Journal {
   append: (runId: string, samples: Partial<Samples>) => Promise<void>;
   setPause: (runId: string, pause: Pause) => Promise<void>;
   end: (runId: string, endedAt: number) => Promise<void>;
-  save: (runId: string, form: RunForm) => Promise<void>;
+  save: (runId: string, form: RunForm, savedAt: number) => Promise<void>;
   remove: (runId: string) => Promise<void>;
   /** Sets aside the unsaved runs of every other account, and takes this one's up again. */
   turnTo: (accountId: string) => Promise<void>;
@@ -55,7 +56,7 @@ export function createJournal({ openDatabase }: Pick<Devices, 'openDatabase'>): 
   ): Promise<Run[]> {
     const select = `
       SELECT id, account_id AS accountId, started_at AS startedAt, ended_at AS endedAt,
-             auto_pause AS autoPause, title, visibility
+             auto_pause AS autoPause, saved_at AS savedAt, title, visibility
       FROM runs WHERE ${condition} ORDER BY started_at`;
     const rows = await withDatabase((database) =>
       database.getAllAsync<Omit<Run, 'autoPause'> & { autoPause: number }>(select, values),
@@ -76,21 +77,32 @@ export function createJournal({ openDatabase }: Pick<Devices, 'openDatabase'>): 
     setPause: (runId, { from, to }) =>
       write('REPLACE INTO pauses VALUES (?, ?, ?)', runId, from, to),
     end: (runId, endedAt) => write('UPDATE runs SET ended_at = ? WHERE id = ?', endedAt, runId),
-    save: (runId, { title, visibility }) =>
-      write('UPDATE runs SET title = ?, visibility = ? WHERE id = ?', title, visibility, runId),
+    save: (runId, { title, visibility }, savedAt) =>
+      write(
+        'UPDATE runs SET title = ?, visibility = ?, saved_at = ? WHERE id = ?',
+        title,
+        visibility,
+        savedAt,
+        runId,
+      ),
     remove: (runId) => write('DELETE FROM runs WHERE id = ?', runId),
     turnTo: (accountId) => write('UPDATE runs SET set_aside = (account_id <> ?)', accountId),
-    openRun: async () => (await runsWhere('visibility IS NULL AND NOT set_aside'))[0],
-    savedRuns: (accountId) => runsWhere('visibility IS NOT NULL AND account_id = ?', accountId),
+    openRun: async () => (await runsWhere('saved_at IS NULL AND NOT set_aside'))[0],
+    savedRuns: (accountId) => runsWhere('saved_at IS NOT NULL AND account_id = ?', accountId),
 
     read: (runId) =>
-      withDatabase(async (database) => ({
-        ...(await selectSamples(database, runId)),
-        pauses: await database.getAllAsync<Pause>(
-          'SELECT started_at AS "from", ended_at AS "to" FROM pauses WHERE run_id = ? ORDER BY 1',
-          [runId],
-        ),
-      })),
+      withDatabase(async (database) => {
+        // A run that was just discarded must not pass for one without fixes.
+        const found = await database.getAllAsync('SELECT id FROM runs WHERE id = ?', [runId]);
+        if (found.length === 0) throw notFound('run');
+        return {
+          ...(await selectSamples(database, runId)),
+          pauses: await database.getAllAsync<Pause>(
+            'SELECT started_at AS "from", ended_at AS "to" FROM pauses WHERE run_id = ? ORDER BY 1',
+            [runId],
+          ),
+        };
+      }),
 
     erase: (accountId) =>
       withDatabase(async (database) => {

@@ -9,6 +9,7 @@ const STEPS = [
      auto_pause INTEGER NOT NULL,
      set_aside INTEGER NOT NULL DEFAULT 0,
      ended_at INTEGER,
+     saved_at INTEGER,
      title TEXT,
      visibility TEXT
    );

@@ -52,7 +52,7 @@ test('a track opens whole at the next launch, without what followed its end', as
   await journal.setPause(run.id, { from: START + 2000, to: START + 5000 });
   await journal.setPause(run.id, { from: START + 9000, to: null });
   await journal.end(run.id, START + 9000);
-  await journal.save(run.id, { title: `'); DROP TABLE runs; -- 🏃`, visibility: 'private' });
+  await journal.save(run.id, { title: `'); DROP TABLE runs; -- 🏃`, visibility: 'private' }, START);
 
   const next = reopen();
   const [saved] = await next.savedRuns('mia');

@@ -135,7 +135,7 @@ export function createRecorder(
     save: (form) =>
       changeRun(async (run, at) => {
         await run.finish(at);
-        await journal.save(run.view().id, form);
+        await journal.save(run.view().id, form, at);
         recording = null;
         return run.view();
       }),

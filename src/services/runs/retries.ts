@@ -7,12 +7,11 @@ const PASSING_REFUSALS = [401, 408, 429];
 export interface Progress {
   /**
    * - `pending` is tried by itself, with growing waits.
-   * - `syncFailed` has failed for a day. It is tried on request, on resume and on reconnect.
+   * - `syncFailed` still fails a day after Save. It is tried on request, resume and reconnect.
    * - `refused` is tried on request only.
    */
   status: 'pending' | 'syncFailed' | 'refused';
   failures: number;
-  failingSince: number | null;
   nextTryAt: number;
   /** The last failure, as a sentence. */
   reason: string | null;
@@ -21,7 +20,6 @@ export interface Progress {
 export const UNTRIED: Progress = {
   status: 'pending',
   failures: 0,
-  failingSince: null,
   nextTryAt: 0,
   reason: null,
 };
@@ -38,13 +36,15 @@ function waitAfter(failures: number, error: unknown): number {
   return Math.max((askedS ?? 0) * SECOND_MS, Math.round(floor * (1 + Math.random())));
 }
 
-export function afterFailure(before: Progress, error: unknown, now: number): Progress {
-  const failingSince = before.failingSince ?? now;
-  const isOverdue = now - failingSince >= DAY_MS;
+export function afterFailure(
+  before: Progress & { savedAt: number },
+  error: unknown,
+  now: number,
+): Progress {
+  const isOverdue = now - before.savedAt >= DAY_MS;
   return {
     status: isRefusal(error) ? 'refused' : isOverdue ? 'syncFailed' : 'pending',
     failures: before.failures + 1,
-    failingSince,
     nextTryAt: now + waitAfter(before.failures, error),
     reason: messageOf(error),
   };

@@ -21,7 +21,7 @@ export interface UploadQueue {
   pending: Observable<PendingRun[]>;
   /** Tries now all that was not refused, and counts the runs that the server still lacks. */
   flush: () => Promise<number>;
-  retry: (runId: string) => Promise<void>;
+  retry: (runId: string) => Promise<number>;
   discard: (runId: string) => Promise<void>;
   onConfirmed: (listener: (run: RunDetail) => void) => Unsubscribe;
 }
@@ -100,12 +100,14 @@ export function createUploadQueue(
   session.onAccountChange((accountId) => catchUp(accountId !== null));
   entries.shown.subscribe(planNextTry);
   // The recorder has emptied the journal by now, so no entry is left or can come back.
-  storage.onWipe(async (accountId) => void (await entries.update(accountId)));
+  storage.onWipe(async (accountId) => {
+    await entries.update(accountId);
+  });
 
   return {
     pending: entries.shown,
     flush,
-    retry: async (runId) => void (await upload(({ id }) => id === runId)),
+    retry: (runId) => upload(({ id }) => id === runId),
     discard: (runId) => journal.remove(runId).then(showWaiting),
     onConfirmed(listener) {
       listeners.add(listener);

@@ -129,6 +129,16 @@ test.each([null, '[{"id":'])(
   },
 );
 
+test('a run that is discarded while it waits its turn is not sent', async () => {
+  const { app, request } = await afterSaving(refusal('internal'));
+  await app.record([stretch(0, 100, START + DAY_MS)]);
+  const second = await app.saveRun({ title: 'Second', visibility: 'public' });
+  await settle();
+  request.mockClear().mockImplementation(() => app.uploads.discard(second).then(() => CONFIRMED));
+  expect(await app.uploads.flush()).toBe(0);
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
 test('an upload that fails after a wipe leaves nothing behind', async () => {
   let answer;
   const { phone, app } = await afterSaving(new Promise((resolve) => (answer = resolve)));
