@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -33,8 +33,8 @@ export function HoldToFinish({ onFinish }: { onFinish: () => void }): ReactNode 
         .minDuration(HOLD_MS)
         .maxDistance(WOBBLE_PX)
         .shouldCancelWhenOutside(false)
-        .onBegin(() => {
-          wasTouched.current = true;
+        .onBegin(({ pointerType }) => {
+          wasTouched.current = pointerType !== PointerType.KEY;
           held.set(withTiming(1, FILLING));
         })
         .onStart(() => {

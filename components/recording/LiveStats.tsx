@@ -14,6 +14,8 @@ import { Stat } from '@/components/ui/Stat';
 import { space } from '@/src/theme';
 
 const SHORT_SCREEN_PX = 700;
+/** What a long run's figures need between the gutters at their full size. */
+const FULL_WIDTH_PX = 350;
 
 /** Half of a row. Tiles wrap, so a sensor's can come and go. */
 function Tile(stat: ComponentProps<typeof Stat>): ReactNode {
@@ -26,13 +28,22 @@ function Tile(stat: ComponentProps<typeof Stat>): ReactNode {
 
 export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
   const { distanceM, movingTimeS, currentPaceSPerKm, avgPaceSPerKm, elevGainM } = figures;
-  const isRoomy = useWindowDimensions().height > SHORT_SCREEN_PX;
+  const { width, height } = useWindowDimensions();
+  const isRoomy = height > SHORT_SCREEN_PX;
+  const scale = Math.min(1, (width - 2 * space.gutter) / FULL_WIDTH_PX);
+  const large = { size: 'figureLarge', scale } as const;
   return (
     <Column gap={isRoomy ? 'gutter' : 'sm'} style={isRoomy && styles.lowered}>
-      <Stat label="Distance" value={formatKm(distanceM)} unit="km" size="figureHero" />
+      <Stat
+        label="Distance"
+        value={formatKm(distanceM)}
+        unit="km"
+        size="figureHero"
+        scale={scale}
+      />
       <View style={styles.tiles}>
-        <Tile label="Time" value={formatDuration(movingTimeS)} size="figureLarge" />
-        <Stat label="Pace" value={formatPace(currentPaceSPerKm)} unit="/km" size="figureLarge" />
+        <Tile label="Time" value={formatDuration(movingTimeS)} {...large} />
+        <Tile label="Pace" value={formatPace(currentPaceSPerKm)} unit="/km" {...large} />
       </View>
       <Card>
         <View style={styles.tiles}>
@@ -51,5 +62,5 @@ export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
 const styles = StyleSheet.create({
   lowered: { marginTop: space.gutter },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  tile: { minWidth: '50%', paddingRight: space.sm },
+  tile: { width: '50%', paddingRight: space.sm },
 });

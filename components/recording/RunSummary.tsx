@@ -1,17 +1,29 @@
+import type { Visibility } from '@lamppost/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RunAnalysis } from '@/components/runs/RunAnalysis';
 import { VisibilityChoice } from '@/components/runs/VisibilityChoice';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/QueryStates';
 import { goBack, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useHomePath } from '@/src/account/useHomePath';
+import { useFieldScroll } from '@/src/hooks/useFieldScroll';
 import { useServices } from '@/src/hooks/useServices';
 import { useDiscard } from '@/src/runs/useDiscard';
 import { useRunAnalysis, useSaveForm } from '@/src/runs/useRunSummary';
 import type { OpenRun } from '@/src/services/runs/recording';
 import { RunVerdict } from './RunVerdict';
+
+// The last choice comes preselected, and may lie out of sight when Save is pressed.
+const AUDIENCES: Record<Visibility, string> = {
+  public: 'Every runner can see this run.',
+  followers: 'Your followers can see this run.',
+  private: 'Only you can see this run.',
+};
 
 interface RunSummaryProps {
   run: OpenRun;
@@ -23,7 +35,8 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
   const { recorder } = useServices();
   const hasMap = useHomePath() === '/';
   const query = useRunAnalysis(run);
-  const form = useSaveForm(run);
+  const { scrollRef, place, showField } = useFieldScroll();
+  const form = useSaveForm(run, showField);
   const discard = useDiscard(() => {
     onDecide(false);
     return recorder.discard();
@@ -37,6 +50,7 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
   return (
     <Screen
       title="Your run"
+      scrollRef={scrollRef}
       onBack={hasMap ? goBack : null}
       actions={
         <Button
@@ -49,7 +63,12 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
       }
       footer={
         <>
-          <ErrorText error={form.error} />
+          <ErrorText error={form.errorOf()} />
+          {form.visibility && (
+            <Text variant="small" tone="muted" centered>
+              {AUDIENCES[form.visibility]}
+            </Text>
+          )}
           <Button label="Save run" busy={form.isSaving} onPress={save} />
         </>
       }
@@ -59,15 +78,20 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
           <>
             <RunVerdict run={run} analysis={analysis} />
             <RunAnalysis run={analysis} route={analysis.route}>
-              <TextField
-                label="Title"
-                value={form.title}
-                onChangeText={form.setTitle}
-                error={form.titleError}
-                returnKeyType="done"
-                selectTextOnFocus
-              />
-              <VisibilityChoice value={form.visibility} onChange={form.setVisibility} />
+              <View onLayout={place('title')}>
+                <TextField
+                  label="Title"
+                  value={form.title}
+                  onChangeText={form.setTitle}
+                  error={form.errorOf('title')}
+                  returnKeyType="done"
+                  selectTextOnFocus
+                />
+              </View>
+              <Column gap="sm" onLayout={place('visibility')}>
+                <ErrorText error={form.errorOf('visibility')} />
+                <VisibilityChoice value={form.visibility} onChange={form.setVisibility} />
+              </Column>
             </RunAnalysis>
           </>
         )}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, TARGET_SIZE, themedStyles } from '@/src/theme';
@@ -20,6 +20,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The content scrolls by itself and brings its own gutters, as a `PagedList` does. */
   fixed?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function Screen({
   actions,
   footer,
   fixed = false,
+  scrollRef,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -64,6 +66,7 @@ export function Screen({
           <Column fill>{children}</Column>
         ) : (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { typeScale } from '@/src/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -14,11 +15,15 @@ interface FigureProps {
   value: string;
   unit?: string;
   size?: keyof typeof UNIT_VARIANTS;
+  /** Shrinks a large figure for a narrow screen. */
+  scale?: number;
 }
 
-export function Figure({ value, unit, size = 'figure' }: FigureProps): ReactNode {
+export function Figure({ value, unit, size = 'figure', scale = 1 }: FigureProps): ReactNode {
+  const { fontSize = 0, lineHeight = 0 } = typeScale[size];
+  const scaled = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
-    <Text variant={size} numberOfLines={1} adjustsFontSizeToFit>
+    <Text variant={size} numberOfLines={1} adjustsFontSizeToFit style={scaled}>
       {value}
       {unit && (
         <Text variant={UNIT_VARIANTS[size]} tone="muted" style={styles.unit}>{` ${unit}`}</Text>

@@ -1,13 +1,19 @@
-import { analyzeTrack, ApiError, type RunAnalysis, type Visibility } from '@lamppost/core';
+import {
+  analyzeTrack,
+  ApiError,
+  type RunAnalysis,
+  type RunForm,
+  type Visibility,
+} from '@lamppost/core';
 import {
   keepPreviousData,
   useMutation,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useServices } from '@/src/hooks/useServices';
 import type { OpenRun } from '@/src/services/runs/recording';
+import { useSummaryDraft } from '@/src/store/liveRunStore';
 import { showToast } from '@/src/store/toastStore';
 
 /** Worked out again when a late batch arrives. */
@@ -36,41 +42,45 @@ export interface SaveForm {
   setVisibility: (chosen: Visibility) => void;
   save: () => void;
   isSaving: boolean;
-  titleError: Error | null;
-  error: Error | null;
+  /** Without a field, the failure that belongs to none. */
+  errorOf: (field?: keyof RunForm) => Error | null;
 }
 
-export function useSaveForm({ id, accountId, startedAt }: OpenRun): SaveForm {
+const fieldOf = (error: Error | null): string | undefined =>
+  error instanceof ApiError ? error.details.field : undefined;
+
+export function useSaveForm(
+  { id, accountId, startedAt }: OpenRun,
+  showField: (field: string | undefined) => void,
+): SaveForm {
   const { saveRun, lastVisibility, session } = useServices();
-  const [title, setTitle] = useState(titleFor(startedAt));
-  const [chosen, setChosen] = useState<Visibility | null>(null);
+  const draft = useSummaryDraft((entered) => (entered.runId === id ? entered : undefined));
   const last = useQuery({
     queryKey: ['openRun', id, 'visibility'],
     queryFn: () => lastVisibility(accountId),
   });
-  const visibility = chosen ?? last.data ?? null;
+  const title = draft?.title ?? titleFor(startedAt);
+  const visibility = draft?.visibility ?? last.data ?? null;
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: saveRun,
+    onError: (refusal) => showField(fieldOf(refusal)),
     onSuccess() {
       if (session.accountId() === null) showToast('Your run is saved. Sign in to upload it.');
     },
   });
-  const isAboutTitle = error instanceof ApiError && error.details.field === 'title';
+
+  function enter(change: Partial<RunForm>): void {
+    useSummaryDraft.setState({ ...draft, ...change, runId: id }, true);
+    reset();
+  }
 
   return {
     title,
-    setTitle(typed) {
-      setTitle(typed);
-      reset();
-    },
+    setTitle: (typed) => enter({ title: typed }),
     visibility,
-    setVisibility(choice) {
-      setChosen(choice);
-      reset();
-    },
+    setVisibility: (chosen) => enter({ visibility: chosen }),
     save: () => mutate({ title, visibility }),
     isSaving: isPending,
-    titleError: isAboutTitle ? error : null,
-    error,
+    errorOf: (field) => (fieldOf(error) === field ? error : null),
   };
 }

@@ -1,4 +1,5 @@
-import { useStore } from 'zustand';
+import type { RunForm } from '@lamppost/core';
+import { create, useStore } from 'zustand';
 import { useServices } from '@/src/hooks/useServices';
 import type { OpenRun } from '@/src/services/runs/recording';
 import { useSessionState } from './accountStore';
@@ -13,6 +14,9 @@ export function useOpenRun<Part>(pick: (run: OpenRun) => Part): Part | null {
     run && (!account || account.id === run.accountId) ? pick(run) : null,
   );
 }
+
+/** What was entered on a run's summary, which the runner may leave and come back to. */
+export const useSummaryDraft = create<Partial<RunForm & { runId: string }>>(() => ({}));
 
 export function useIsRecorderRestored(): boolean {
   return useStore(useServices().recorder.state, ({ restored }) => restored);
