@@ -2,6 +2,7 @@ export * from './api/accounts';
 export * from './api/cards';
 export * from './api/common';
 export * from './api/contacts';
+export * from './api/dataExport';
 export * from './api/deletion';
 export * from './api/errors';
 export * from './api/feed';

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './cards';
 export * from './contacts';
+export * from './dataExport';
 export * from './deletion';
 export * from './feed';
 export * from './following';
