@@ -33,7 +33,7 @@ function openMap(container: HTMLElement, interactive: boolean): MapLibre {
 
   // MapLibre draws no last frame, and so never gets idle, when the last tile turns out to be missing.
   const nudges = setInterval(() => {
-    if (container.hasAttribute(DRAWING) && map.areTilesLoaded()) map.triggerRepaint();
+    if (container.hasAttribute(DRAWING)) map.triggerRepaint();
   }, NUDGE_MS);
   map.on('remove', () => clearInterval(nudges));
   return map;
