@@ -60,6 +60,8 @@ export function createServer(config: Config, world: World): Server {
   const all = Object.values(features);
   const jobs = all.flatMap((feature) => feature.jobs ?? []);
   const sweeper = createSweeper(ctx, all);
+  // An operator's command never serves, and Socket.IO cannot close what it never opened.
+  let acceptsSockets = false;
 
   async function prepare(): Promise<void> {
     await ctx.db.$client.query('select').catch((error: unknown) => {
@@ -84,6 +86,7 @@ export function createServer(config: Config, world: World): Server {
       await prepare();
       addRoutes(app, ctx, features);
       acceptSockets(app.server, ctx, all);
+      acceptsSockets = true;
       // Closing the transports, unlike disconnecting, makes the phones reconnect elsewhere.
       app.addHook('preClose', (done) => {
         ctx.sockets.engine.close();
@@ -100,7 +103,7 @@ export function createServer(config: Config, world: World): Server {
       await Promise.all([app.close(), sweeper.stop()]);
       clearInterval(hangUp);
       await ctx.jobs.stop();
-      await Promise.all([ctx.sockets.close(), ctx.workers.stop()]);
+      await Promise.all([acceptsSockets && ctx.sockets.close(), ctx.workers.stop()]);
       await ctx.db.$client.end();
     },
   };
