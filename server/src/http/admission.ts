@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@lamppost/core';
+import { ApiError, MINUTE_MS } from '@lamppost/core';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { authenticate } from '../accounts/authenticate';
@@ -11,10 +11,16 @@ const PER_ACCOUNT: Limit = { ...general, name: 'account', points: 1200 };
 const PER_CALLER: Limit = { ...general, name: 'caller', points: 6000 };
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. */
-export function callerOf({ ip }: FastifyRequest): string {
+function callerOf({ ip }: { ip: string | undefined }): string {
+  if (ip === undefined) throw new ApiError('invalid', 'The connection was closed.');
   if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+export interface Admission {
+  viewer: Viewer | null;
+  caller: string;
 }
 
 /** Checks the token and the general rate limit, before any of the body is read. */
@@ -22,13 +28,15 @@ export async function admit(
   ctx: Context,
   { route, metered }: Endpoint,
   request: FastifyRequest,
-): Promise<Viewer | null> {
+): Promise<Admission> {
+  // A socket forgets its address when the caller hangs up.
+  const caller = callerOf(request);
   if (route.access === 'public') {
-    if (metered) await ctx.limits.charge(PER_CALLER, callerOf(request));
-    return null;
+    if (metered) await ctx.limits.charge(PER_CALLER, caller);
+    return { viewer: null, caller };
   }
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const viewer = await authenticate(ctx, token, route.access);
   if (metered) await ctx.limits.charge(PER_ACCOUNT, viewer.id);
-  return viewer;
+  return { viewer, caller };
 }

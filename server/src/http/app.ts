@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -11,6 +12,8 @@ import { describeError, type LogStream } from '../platform/log';
 import { packagePath } from '../platform/packagePath';
 import { addEndpoint } from './endpoints';
 import { answerError } from './errors';
+
+const WEBSITE = packagePath('../website/out');
 
 export function createApp(config: Config, logStream: LogStream): FastifyInstance {
   const app = Fastify({
@@ -38,7 +41,15 @@ export function createApp(config: Config, logStream: LogStream): FastifyInstance
     done();
   });
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler((request, reply) => answerError(notFound('page'), request, reply));
+  app.setNotFoundHandler((request, reply) => {
+    const isBrowser = request.headers.accept?.includes('text/html');
+    if (isBrowser)
+      reply
+        .code(404)
+        .type('text/html')
+        .send(createReadStream(`${WEBSITE}/404.html`));
+    else answerError(notFound('page'), request, reply);
+  });
   return app;
 }
 
@@ -63,7 +74,7 @@ export function addRoutes(
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
-  app.register(staticFiles, { root: packagePath('../website/out'), redirect: true });
+  app.register(staticFiles, { root: WEBSITE, redirect: true });
 
   for (const [name, { endpoints }] of Object.entries(features)) {
     for (const endpoint of endpoints) {

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import type { Endpoint, FileReply, Upload } from '../platform/feature';
-import { admit, callerOf } from './admission';
+import { admit, type Admission } from './admission';
 import { tooLarge } from './errors';
 
 const DEFAULT_MAX_BODY_BYTES = 64_000;
@@ -45,7 +45,7 @@ export function addEndpoint(
   const { route, respond } = endpoint;
   const bodyLimit = route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
 
-  scope.decorateRequest('viewer', null);
+  scope.decorateRequest('admission', null);
   if (route.body === binary) {
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
@@ -73,7 +73,7 @@ export function addEndpoint(
         JSON.stringify((schema as z.ZodType).parse(data)),
 
     async onRequest(request) {
-      request.setDecorator('viewer', await admit(ctx, endpoint, request));
+      request.setDecorator('admission', await admit(ctx, endpoint, request));
       if (Number(request.headers['content-length']) > bodyLimit) throw tooLarge(bodyLimit);
     },
 
@@ -82,8 +82,7 @@ export function addEndpoint(
         params: request.params,
         query: request.query,
         body: route.body === binary ? readUpload(request, bodyLimit) : request.body,
-        viewer: request.getDecorator('viewer'),
-        caller: callerOf(request),
+        ...request.getDecorator<Admission>('admission'),
       } as never);
 
       reply.header('cache-control', 'no-store');
