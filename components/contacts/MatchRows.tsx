@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { Person } from '@lamppost/core';
+import { memo, useState, type ReactNode } from 'react';
 import { PersonRow } from '@/components/friends/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -21,6 +22,19 @@ function detailOf({ savedAs, isNew }: ShownMatch): ReactNode {
   );
 }
 
+const MatchRow = memo(function MatchRow({
+  onDismiss,
+  ...match
+}: ShownMatch & { onDismiss: (person: Person) => void }): ReactNode {
+  return (
+    <PersonRow
+      person={match.person}
+      detail={detailOf(match)}
+      onDismiss={() => onDismiss(match.person)}
+    />
+  );
+});
+
 export function MatchRows({ matches }: { matches: ShownMatch[] }): ReactNode {
   const [limit, setLimit] = useState(FIRST_ROWS);
   const dismiss = useDismissMatch();
@@ -28,12 +42,7 @@ export function MatchRows({ matches }: { matches: ShownMatch[] }): ReactNode {
   return (
     <Card variant="rows">
       {matches.slice(0, limit).map((match) => (
-        <PersonRow
-          key={match.person.id}
-          person={match.person}
-          detail={detailOf(match)}
-          onDismiss={() => dismiss(match.person)}
-        />
+        <MatchRow key={match.person.id} {...match} onDismiss={dismiss} />
       ))}
       {more > 0 && (
         <Button

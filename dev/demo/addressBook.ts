@@ -25,7 +25,7 @@ const RUNNERS = [
   savedContact('Ada R.', 'Cell 2: 202.555.0103'),
   savedContact('Leo', '001 202 555 0104'),
   savedContact('Tim & Lina 🏡', '202-555-0106 / 202-555-0107'),
-  savedContact('田中ゆき', '＋１　２０２　５５５　０１１７'),
+  savedContact('Yuki (Tokyo)', '＋１　２０２　５５５　０１１７'),
   savedContact('Paul next door', '555-0118'),
   savedContact(null, 'mailto:CLARA@example.com '),
   savedContact('Sam from physio', '*67 202 555 0129'),

@@ -15,4 +15,6 @@ export async function seedContacts(server: DevServer, cast: Cast): Promise<void>
     }),
   );
   await addIdentifier(server, cast['Mia Kaiser'], MIA_GMAIL);
+  // The panel's inbox starts without these spent codes.
+  server.inbox.messages.length = 0;
 }

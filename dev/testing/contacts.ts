@@ -12,7 +12,7 @@ import type { DevServer } from '../server/devServer';
 
 /** Adds an E.164 number or a tidy e-mail address, with the code that the inbox got. */
 export async function addIdentifier(
-  { inbox }: DevServer,
+  { inbox }: Pick<DevServer, 'inbox'>,
   runner: Client,
   value: string,
   audience: Audience = 'anyone',

@@ -10,6 +10,8 @@ import type { RawContact } from '@/src/devices/contacts';
 const CONTACTS_PER_CHUNK = 25;
 /** About a frame, after which touches and drawing get their turn. */
 const WORK_SLICE_MS = 12;
+/** Drawing the progress after every slice would slow the reading down. */
+const CONTACTS_PER_REPORT = 10 * CONTACTS_PER_CHUNK;
 
 const HEX_OF_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
 
@@ -29,10 +31,8 @@ export interface Watcher {
 }
 
 function toContactHash(digest: ArrayBuffer): string {
-  return new Uint8Array(digest, 0, CONTACT_HASH_BYTES).reduce(
-    (hex, byte) => hex + (HEX_OF_BYTE[byte] ?? ''),
-    '',
-  );
+  const bytes = new Uint8Array(digest, 0, CONTACT_HASH_BYTES);
+  return Array.from(bytes, (byte) => HEX_OF_BYTE[byte]).join('');
 }
 
 function matchKeysOf({ phones, emails }: RawContact, home: DialingHome): string[] {
@@ -58,8 +58,8 @@ export async function hashBook(
   const entries: BookEntry[] = [];
   let sliceEndsAt = 0;
   for (let done = 0; done < book.length; done += CONTACTS_PER_CHUNK) {
+    if (done % CONTACTS_PER_REPORT === 0) onProgress({ done, total: book.length });
     if (clock.now() >= sliceEndsAt) {
-      onProgress({ done, total: book.length });
       await new Promise((resolve) => setTimeout(resolve, 0));
       if (signal.aborted) throw new Error('The check was cancelled');
       sliceEndsAt = clock.now() + WORK_SLICE_MS;
