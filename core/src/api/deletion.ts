@@ -5,6 +5,11 @@ import { defineRoute } from './route';
 
 export const DELETION_GRACE_DAYS = 14;
 
+export const DELETION_ACTIONS = ['retry', 'processNow'] as const;
+
+/** By this, a runner who writes in and a moderator can tell that they mean the same request. */
+export const deletionReference = (id: string): string => id.slice(0, 8).toUpperCase();
+
 const timingSchema = z.enum(['later', 'now'], 'Choose when to erase your account.');
 export type DeletionTiming = z.infer<typeof timingSchema>;
 

@@ -3,6 +3,7 @@ import { VISIBILITIES } from '../run/privacy';
 import { typedText } from '../text';
 import { codeSchema, emailSchema, signInSchema } from './accounts';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, runnerSchema } from './common';
+import { DELETION_ACTIONS } from './deletion';
 import { defineRoute } from './route';
 
 export const TARGET_TYPES = ['station', 'run', 'comment', 'runner'] as const;
@@ -102,7 +103,7 @@ const caseSchema = z.object({
 });
 export type ModerationCase = z.infer<typeof caseSchema>;
 
-const loggedActionSchema = z.object({
+const loggedDecisionSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
   moderatorEmail: z.string().nullable().describe('Null once their account is erased'),
@@ -110,6 +111,14 @@ const loggedActionSchema = z.object({
   targetType: z.enum(TARGET_TYPES),
   targetText: z.string().nullable().describe('Its name, title or text. Null once it is deleted'),
 });
+
+const loggedActionSchema = z.discriminatedUnion('targetType', [
+  loggedDecisionSchema,
+  loggedDecisionSchema.extend({
+    action: z.enum(DELETION_ACTIONS),
+    targetType: z.literal('deletion'),
+  }),
+]);
 export type LoggedAction = z.infer<typeof loggedActionSchema>;
 
 export const moderationApi = {

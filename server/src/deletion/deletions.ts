@@ -20,9 +20,6 @@ export const isOverdue = (ctx: Context): SQL => isDueBy(ctx.clock.now() - OVERDU
 export const isWaiting = (ctx: Context, { dueAt, step }: Deletion): boolean =>
   step === null && dueAt > ctx.clock.now();
 
-/** By this, a runner who writes in and a moderator can tell that they mean the same request. */
-export const referenceOf = ({ id }: { id: string }): string => id.slice(0, 8).toUpperCase();
-
 export async function findOpenDeletion(
   db: Queryable,
   by: { id: string } | { userId: string },

@@ -1,17 +1,17 @@
 import { tz } from '@date-fns/tz';
-import { CODE_LIFETIME_MINUTES } from '@lamppost/core';
+import { CODE_LIFETIME_MINUTES, deletionReference } from '@lamppost/core';
 import { format } from 'date-fns/format';
 import type { IssuedCode } from '../accounts/codes';
 import type { Config } from '../platform/config';
 import type { Mail } from '../platform/mail';
-import { referenceOf, type Deletion } from './deletions';
+import type { Deletion } from './deletions';
 
 type Letter = Omit<Mail, 'to'>;
 
 const inUtc = (at: number, pattern: string): string => format(at, pattern, { in: tz('UTC') });
 
 const howToAsk = (config: Config, deletion: { id: string }): string =>
-  `Questions? Write to ${config.OPERATOR_EMAIL} and quote ${referenceOf(deletion)}.`;
+  `Questions? Write to ${config.OPERATOR_EMAIL} and quote ${deletionReference(deletion.id)}.`;
 
 export const codeMail = ({ digits }: IssuedCode): Letter => ({
   subject: 'Confirm that you want to delete your Lamppost account',

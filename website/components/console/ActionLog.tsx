@@ -12,6 +12,8 @@ import { Table } from '../ui/Table';
 import { Typed } from '../ui/Typed';
 import { ConsolePage } from './ConsolePage';
 
+const DONE_TO_DELETION = { retry: 'Retried a deletion', processNow: 'Processed a deletion early' };
+
 function ActionRow({ entry }: { entry: LoggedAction }): ReactNode {
   return (
     <tr>
@@ -20,7 +22,9 @@ function ActionRow({ entry }: { entry: LoggedAction }): ReactNode {
       </td>
       <td className="whitespace-nowrap">{entry.moderatorEmail ?? 'A former moderator'}</td>
       <td className="font-bold whitespace-nowrap">
-        {wordsFor(entry.action, entry.targetType).done}
+        {entry.targetType === 'deletion'
+          ? DONE_TO_DELETION[entry.action]
+          : wordsFor(entry.action, entry.targetType).done}
       </td>
       <td className="w-full min-w-64">
         {entry.targetText === null ? (

@@ -1,4 +1,4 @@
-import type { EarlyErasureReason, Footprint } from '@lamppost/core';
+import { DELETION_ACTIONS, type EarlyErasureReason, type Footprint } from '@lamppost/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
@@ -52,7 +52,7 @@ export const deletionActions = pgTable(
       .notNull()
       .references(() => deletions.id, { onDelete: 'cascade' }),
     moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    action: text({ enum: ['retry', 'processNow'] }).notNull(),
+    action: text({ enum: DELETION_ACTIONS }).notNull(),
     reason: text().$type<EarlyErasureReason>(),
     createdAt: instant().notNull(),
   },

@@ -1,4 +1,4 @@
-import { DAY_MS, deletionApi, HOUR_MS, operationsApi } from '@lamppost/core';
+import { DAY_MS, deletionApi, HOUR_MS, moderationApi, operationsApi } from '@lamppost/core';
 import { deleteAccount } from '@lamppost/dev/testing/deletion';
 import { follow } from '@lamppost/dev/testing/following';
 import { appointModerator } from '@lamppost/dev/testing/moderation';
@@ -32,6 +32,13 @@ test('a waiting deletion is processed for a listed reason, and its receipt ident
   expect(await send(moderator, deletionApi.processNow, 'safety')).toBe(404);
 
   expect(await list(deletionApi.queue)).toEqual([]);
+  expect(await list(moderationApi.log)).toMatchObject([
+    {
+      moderatorEmail: moderator.email,
+      action: 'processNow',
+      targetText: `${waiting.reference}: Someone’s safety is at risk`,
+    },
+  ]);
   const receipts = await list(deletionApi.receipts);
   expect(receipts).toMatchObject([{ reason: 'safety', counts: { goes: { followers: 1 } } }]);
   expect(JSON.stringify(receipts)).not.toMatch(new RegExp(`Mia|@|${mia.id}|${moderator.id}`));

@@ -1,11 +1,17 @@
-import type { DeletionReceipt, EarlyErasureReason, Page, QueuedDeletion } from '@lamppost/core';
+import {
+  deletionReference,
+  type DeletionReceipt,
+  type EarlyErasureReason,
+  type Page,
+  type QueuedDeletion,
+} from '@lamppost/core';
 import { desc, eq, getTableColumns, isNotNull, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { deletions, users } from '../../db/schema';
 import { statement } from '../../db/statement';
 import type { Context } from '../../platform/context';
 import { readCursor, timeBound, toPage, type TimeBound } from '../../platform/paging';
-import { isOpen, isOverdue, isWaiting, referenceOf, type Deletion } from '../deletions';
+import { isOpen, isOverdue, isWaiting, type Deletion } from '../deletions';
 import { progressAt } from '../erasure/steps';
 
 const PAGE_SIZE = 50;
@@ -47,7 +53,7 @@ export async function readQueue(
 
   const queued = rows.map((row) => ({
     ...row,
-    reference: referenceOf(row),
+    reference: deletionReference(row.id),
     displayName: row.step === null ? row.name : null,
     state: stateOf(ctx, row),
     progress: progressAt(row.step),
@@ -61,7 +67,7 @@ export async function readReceipts(
   cursor: string | undefined,
 ): Promise<Page<DeletionReceipt> & { total: number }> {
   const rows = await selectReceipts(ctx.db, timeBound(cursor));
-  const receipts = rows.map((row) => ({ ...row, reference: referenceOf(row) }));
+  const receipts = rows.map((row) => ({ ...row, reference: deletionReference(row.id) }));
   const total = await ctx.db.$count(deletions, not(isOpen));
   return { ...toPage(receipts, PAGE_SIZE, ({ erasedAt, id }) => [erasedAt, id]), total };
 }
