@@ -94,6 +94,7 @@ CREATE TABLE "data_exports" (
 	"requested_at" timestamp(3) with time zone NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL,
 	"worked_at" timestamp(3) with time zone,
+	"named" uuid[] DEFAULT '{}' NOT NULL,
 	"downloaded" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "data_exports_user_id_unique" UNIQUE("user_id")
 );

@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { cardsFeature } from './cards/feature';
+import { exportFeature } from './deletion/export/feature';
 import { deletionFeature } from './deletion/feature';
 import { feedFeature } from './feed/feature';
 import { contactsFeature } from './friends/contacts/feature';
@@ -27,6 +28,7 @@ export const features: Record<string, Feature> = {
   cards: cardsFeature,
   moderation: moderationFeature,
   deletion: deletionFeature,
+  export: exportFeature,
   links: linksFeature,
   operations: operationsFeature,
 };

@@ -9,5 +9,6 @@ export { metersFromWay } from './plane';
 export * from './privacy';
 export * from './route';
 export { pairsOf } from './sorted';
+export * from './timeline';
 export type * from './track';
 export { decodeTrack, encodeTrack } from './trackBlob';

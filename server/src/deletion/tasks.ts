@@ -1,1 +1,1 @@
-export {};
+export { storedRunAsGpx } from './export/gpx';

@@ -15,5 +15,7 @@ export const dataExports = pgTable('data_exports', {
   expiresAt: instant().notNull(),
   /** The last sign of life from the job that builds it. Null while no job has taken it up. */
   workedAt: instant(),
+  /** The other runners in the zip. It is built again when one of them is erased. */
+  named: uuid().array().notNull().default([]),
   downloaded: boolean().notNull().default(false),
 });
