@@ -1,4 +1,3 @@
-import type { NumberType } from 'libphonenumber-js/max';
 import { knownReading, readingsOf, type DialingHome, type Reading } from './phoneReadings';
 import { numberStretches, toDialed, type Dialed } from './phoneText';
 
@@ -6,7 +5,7 @@ export type { DialingHome };
 
 const MAX_KEYS = 3;
 
-const SERVICE_TYPES: NumberType[] = [
+const SERVICE_TYPES: Reading['type'][] = [
   'TOLL_FREE',
   'PREMIUM_RATE',
   'SHARED_COST',

@@ -2,7 +2,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
-  type NumberType,
+  type PhoneNumberType,
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 import { inCurrentSpelling, withOwnersAreaCode, withoutServicePrefix } from './dialingHabits';
@@ -19,7 +19,7 @@ export interface DialingHome {
 export interface Reading {
   phone: PhoneNumber;
   /** Undefined if the number lies in no range that libphonenumber knows. */
-  type: NumberType;
+  type: PhoneNumberType | undefined;
 }
 
 const MIN_DIGITS = 4;

@@ -88,8 +88,9 @@ export function createContactSync(basics: Basics<'contacts' | 'clock'>): Contact
     running.abort();
     running = new AbortController();
     const { signal } = running;
-    const report = (news: Partial<SyncState>): void =>
-      void (signal.aborted || state.setState(news));
+    const report = (news: Partial<SyncState>): void => {
+      if (!signal.aborted) state.setState(news);
+    };
 
     report({ progress: { done: 0, total: 0 }, error: null });
     try {
