@@ -1,5 +1,6 @@
 import { palettes, type ColorScheme, type Palette } from '@lamppost/core';
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 28 } as const;
 export const radius = { small: 10, control: 14, card: 16, round: 999 } as const;
@@ -49,9 +50,12 @@ export const typeScale = {
   },
 } satisfies Record<string, TextStyle>;
 
-export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+const systemScheme = (): ColorScheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One subscription for all. With `useColorScheme`, a browser that renders just as the scheme
+// changes can miss the change, and leave a screen half light and half dark.
+export const useScheme = create(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme()));
 
 export function usePalette(): Palette {
   return palettes[useScheme()];
