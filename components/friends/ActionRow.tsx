@@ -40,5 +40,5 @@ export function ActionRow({ runner, detail, button, cross }: ActionRowProps): Re
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', alignItems: 'center' },
   cross: { marginRight: -space.md },
-  below: { alignItems: 'flex-start', marginLeft: 52, marginTop: -space.xs, marginBottom: space.sm },
+  below: { alignItems: 'flex-start', marginLeft: 52, marginTop: -space.sm, marginBottom: space.md },
 });

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useFollowRequestCount } from '@/src/friends/following/useFollowRequestCount';
 import { useFollowRequests } from '@/src/friends/following/useRunnerLists';
 import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { RequestRow } from './RequestRow';
@@ -14,18 +13,18 @@ const MOST_SHOWN = 3;
 /** The newest requests, or nothing if none waits. */
 export function FollowRequests(): ReactNode {
   const { data, refetch } = useFollowRequests();
-  const count = useFollowRequestCount();
   useRefetchOnReturn(refetch);
-  if (count === 0) return null;
+  const { items = [], total = 0 } = data?.pages[0] ?? {};
+  if (items.length === 0) return null;
   return (
-    <Section label={count === 1 ? 'Wants to follow you' : 'Want to follow you'}>
+    <Section label={total === 1 ? 'Wants to follow you' : 'Want to follow you'}>
       <Card variant="rows">
-        {data?.pages[0]?.items.slice(0, MOST_SHOWN).map((person) => (
+        {items.slice(0, MOST_SHOWN).map((person) => (
           <RequestRow key={person.id} person={person} />
         ))}
-        {count > MOST_SHOWN && (
+        {total > MOST_SHOWN && (
           <Button
-            label={`See all ${countOf(count, 'request')}`}
+            label={`See all ${countOf(total, 'request')}`}
             variant="link"
             size="small"
             onPress={() => router.push('/runners/requests')}

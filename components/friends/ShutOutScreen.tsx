@@ -52,8 +52,7 @@ const LISTS = {
     title: 'Blocked runners',
     icon: Ban,
     Entry: BlockedRow,
-    meaning:
-      'You and they can’t see each other anywhere in Lamppost. Unblocking brings no follow back.',
+    meaning: 'You can’t see each other anywhere in Lamppost. They aren’t told.',
     howTo: 'To block a runner, open the menu on their profile.',
   },
 };

@@ -1,3 +1,4 @@
+import { notificationsApi } from '@lamppost/core';
 import type { DevServer } from '../server/devServer';
 import { follow, tapFollow } from '../testing/following';
 import type { Cast } from './cast';
@@ -28,13 +29,12 @@ const FOLLOW_NORA: DemoName[] = [
   'Mateo García',
   'Clara Hilti',
   'Ben Walser',
-  'Leo Sele',
 ];
 
 /** Everyone else follows those who stand this far down the cast, which gives friends in common. */
 const STRIDES = [1, 2, 5, 11, -1];
 
-export async function seedFollows(_server: DevServer, cast: Cast): Promise<void> {
+export async function seedFollows(server: DevServer, cast: Cast): Promise<void> {
   const nora = cast['Nora Frick'];
   const others = DEMO_NAMES.slice(1).map((name) => cast[name]);
   await Promise.all(
@@ -48,5 +48,7 @@ export async function seedFollows(_server: DevServer, cast: Cast): Promise<void>
 
   for (const name of NORA_FOLLOWS) await follow(nora, cast[name]);
   for (const name of FOLLOW_NORA) await follow(cast[name], nora);
+  await nora.call(notificationsApi.markRead, { body: { through: server.clock.now() } });
+  await follow(cast['Leo Sele'], nora);
   for (const asker of [nora, cast['Eva Wolf']]) await tapFollow(asker, cast['Ada Ritter']);
 }

@@ -54,7 +54,11 @@ test('requests, the inbox, search and suggestions', async ({ server, openPhone }
   const phone = await openPhone({ runner: ada, path: '/friends' });
 
   await visit(phone, '/friends', /^See all/, 'friends-requests');
-  await visit(phone, '/friends', 'Invite a friend', 'friends-suggestions');
+  await phone.tap('Decline Yuki Tanaka');
+  await phone.role('group', 'Eva Wolf').getByRole('button', { name: 'Approve' }).click();
+  await capture(phone, 'friends-requests-answered');
+  await phone.text('Runners you may know').evaluate((heading) => heading.scrollIntoView());
+  await capture(phone, 'friends-suggestions');
   await phone.type('Search by name', 'be');
   await expect(phone.text('Anna Beck')).toBeVisible();
   await capture(phone, 'search-results');
@@ -62,6 +66,7 @@ test('requests, the inbox, search and suggestions', async ({ server, openPhone }
   await visit(phone, '/friends', 'Nobody by that name', 'search-nobody');
   await visit(phone, '/runners/requests', LONG_NAME, 'requests');
   await visit(phone, '/inbox', 'Same time next week?', 'inbox');
+  await visit(phone, `/runners/${cast[LONG_NAME].id}`, 'wants to follow you', 'profile-asking');
 });
 
 test('following’s settings', async ({ server, openPhone }) => {

@@ -1,4 +1,4 @@
-import { followingApi, notificationsApi } from '@lamppost/core';
+import { accountsApi, followingApi, notificationsApi } from '@lamppost/core';
 import { follow, tapFollow } from '../../dev/testing/following';
 import { expect, test } from '../support/test';
 
@@ -47,6 +47,7 @@ test('two runners go from a request to approval, removal and a block', async ({
   await expect(his.text('This runner isn’t available.')).toBeVisible();
 
   await hers.tap('Unblock');
+  await hers.answerDialog('Unblock');
   await expect(hers.text('Nobody is blocked')).toBeVisible();
   await expect(() => profileOf(jon, ada)).toPass();
 });
@@ -84,11 +85,12 @@ test('taps show at once on every screen, survive fast repeats, and roll back', a
   await expect(phone.button('Followers: 1')).toBeVisible();
 });
 
-test('a shared link opens the profile after sign-in and a restart, and at once when signed in', async ({
+test('a shared link opens the profile after a restart, sign-in and onboarding, and at once when signed in', async ({
   server,
   openPhone,
 }) => {
   const [nora, mia] = await Promise.all([server.signUp('Nora Frick'), server.signUp('Mia Kaiser')]);
+  await server.query('update users set onboarded_at = null where id = $1', [mia.id]);
   const path = `/runner/?id=${nora.id}`;
   const phone = await openPhone({ path });
   await expect(phone.button('Send me a sign-in link')).toBeVisible();
@@ -98,6 +100,9 @@ test('a shared link opens the profile after sign-in and a restart, and at once w
   await expect(phone.text('Check your e-mail')).toBeVisible();
   await phone.type('6-digit code', server.inbox.lastTo(mia.email).code);
   await phone.tap('Sign in');
+  await expect(phone.role('textbox', 'Your name')).toBeVisible();
+  await mia.call(accountsApi.finishOnboarding);
+  await phone.page.evaluate(() => preview.services.api.refreshAccount());
 
   await phone.tap('More about this runner');
   await phone.answerDialog('Share profile');
@@ -115,14 +120,21 @@ test('a shared link opens the profile after sign-in and a restart, and at once w
   await expect(phone.role('tab', 'Map')).toBeVisible();
 });
 
-test('a runner changes their name and settings, and is asked about those who wait', async ({
+test('neither a double tap nor changed settings approve a runner who waits, until asked to', async ({
   server,
   openPhone,
 }) => {
   const ada = await server.signUp('Ada Ritter', { followPolicy: 'approved' });
   const eva = await server.signUp('Eva Wolf');
   await tapFollow(eva, ada);
-  const phone = await openPhone({ runner: ada, path: '/profile' });
+  const phone = await openPhone({ runner: ada, path: '/friends', withPanel: true });
+  await expect(phone.button('Approve')).toHaveCount(1);
+  await phone.page.getByRole('button', { name: 'Someone asks to follow' }).click();
+  await expect(phone.button('Approve')).toHaveCount(2);
+  await phone.button('Approve').first().dblclick({ delay: 50 });
+  await expect(phone.role('tab', 'Friends, 1 new')).toBeVisible();
+
+  await phone.openTab('Profile');
   await phone.tap('Edit profile');
   await phone.type('Your name', 'Ada Ritter-Frick');
   await phone.tap('Back');

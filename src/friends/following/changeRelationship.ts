@@ -6,8 +6,8 @@ import { SOCIAL_TOPICS } from './keys';
 
 export const CHANGES_KEY = ['relationship'];
 
-/** Refetching these would pull a row from under the finger that may want to tap it again. */
-const KEPT_IN_PLACE: unknown[] = ['following', 'search', 'suggestions'];
+/** Refetching these would slide another runner's button under a finger that taps twice. */
+const KEPT_IN_PLACE: unknown[] = ['following', 'requests', 'search', 'suggestions'];
 
 const isSocial = ({ queryKey }: Query): boolean => SOCIAL_TOPICS.includes(queryKey[0]);
 

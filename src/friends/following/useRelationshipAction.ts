@@ -24,6 +24,10 @@ function questionBefore(
       'You’ll stop following each other, and neither of you will see the other anywhere in Lamppost. They won’t be told.';
     return { title: `Block ${name}?`, message, label: 'Block' };
   }
+  if (action === 'unblock') {
+    const message = 'They’ll be able to find you and see your public runs again.';
+    return { title: `Unblock ${name}?`, message, label: 'Unblock', variant: 'primary' };
+  }
   if (action === 'removeFollower') {
     const message =
       'They’ll stop seeing the runs that you share with followers. They won’t be told. To keep them from coming back, block them instead.';
