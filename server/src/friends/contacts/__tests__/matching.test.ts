@@ -11,8 +11,11 @@ import {
   namesIn,
   runnerWithNumber,
   server,
+  startServerForFile,
   strangers,
 } from './support';
+
+startServerForFile();
 
 const refresh = (viewer, keys) =>
   viewer.call(contactsApi.refresh, { body: { hashes: hashesOf(keys) } });
