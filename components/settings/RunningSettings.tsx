@@ -21,7 +21,7 @@ export function RunningSettings(): ReactNode {
         <SwitchRow
           icon={CirclePause}
           title="Auto-pause"
-          detail="Stops the clock while you stand still"
+          detail="The clock stops when you do"
           value={update.isPending ? (update.variables.autoPause ?? autoPause) : autoPause}
           onChange={(isOn) => update.mutate({ autoPause: isOn })}
         />

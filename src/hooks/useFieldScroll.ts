@@ -12,12 +12,25 @@ export interface FieldScroll {
 export function useFieldScroll(): FieldScroll {
   const scrollRef = useRef<ScrollView>(null);
   const tops = useRef(new Map<string | undefined, number>());
+  const wanted = useRef<string>(undefined);
+
+  // The button can be pressed before the field has been drawn.
+  function scrollOncePlaced(): void {
+    const y = tops.current.get(wanted.current);
+    if (y === undefined) return;
+    wanted.current = undefined;
+    scrollRef.current?.scrollTo({ y });
+  }
+
   return {
     scrollRef,
-    place: (field) => (event) => void tops.current.set(field, event.nativeEvent.layout.y),
+    place: (field) => (event) => {
+      tops.current.set(field, event.nativeEvent.layout.y);
+      scrollOncePlaced();
+    },
     showField(field) {
-      const y = tops.current.get(field);
-      if (y !== undefined) scrollRef.current?.scrollTo({ y });
+      wanted.current = field;
+      scrollOncePlaced();
     },
   };
 }

@@ -13,10 +13,10 @@ import { NextStep } from './NextStep';
 import { Action, PanelSection, Select } from './parts';
 
 const LOOPS = {
-  1000: '1 km street loop',
-  3400: '3.4 km street loop',
-  5200: '5.2 km street loop',
-  10000: '10 km street loop',
+  1000: 'Street loop, about 1 km',
+  3400: 'Street loop, about 3.4 km',
+  5200: 'Street loop, about 5.2 km',
+  10000: 'Street loop, about 10 km',
 };
 const STROLL_S_PER_KM = 1200;
 
