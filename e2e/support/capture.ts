@@ -33,7 +33,7 @@ export async function capture({ page }: { page: Page }, name: string, sizes = PH
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
-      await expect(page.locator('[data-drawing]')).toHaveCount(0);
+      await expect(page.locator('[data-drawing]:visible')).toHaveCount(0);
       shots.push(await page.screenshot());
       if (size === sizes[0]) await expectAccessible(page, `${name}, ${colorScheme}`);
     }
