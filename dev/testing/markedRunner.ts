@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import {
   accountsApi,
   contactsApi,
+  dataExportApi,
   encodeTrack,
   feedApi,
   followingApi,
@@ -133,6 +135,15 @@ async function markReactions(site: Site, marked: MarkedRunner): Promise<void> {
   await report(friend, 'comment', comment, mark(markers, 'report on their comment'));
 }
 
+/** The friend's zip names the runner too. */
+async function markExports(_site: Site, { runner, friend, markers }: MarkedRunner): Promise<void> {
+  await friend.call(dataExportApi.request);
+  markers['export id'] = (await runner.call(dataExportApi.request)).id;
+  for (const owner of [runner, friend]) {
+    while ((await owner.call(dataExportApi.latest)).latest?.state === 'building') await sleep(50);
+  }
+}
+
 /** A runner who has used every feature through the real routes, and left a marker in each. */
 export async function markRunner(site: Site): Promise<MarkedRunner> {
   const markers: Markers = {};
@@ -148,7 +159,7 @@ export async function markRunner(site: Site): Promise<MarkedRunner> {
   const friendsRun = await saveRun(site, friend, { from: station, startedAt: track.startedAt });
 
   const marked = { runner, friend, station, run, friendsRun, markers };
-  for (const use of [markAccount, markContacts, markRelations, markReactions]) {
+  for (const use of [markAccount, markContacts, markRelations, markReactions, markExports]) {
     await use(site, marked);
   }
   return marked;

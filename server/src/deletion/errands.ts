@@ -1,7 +1,7 @@
 // Mails and Apple's revocation run beside a deletion, so that neither can hold it up.
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@lamppost/core';
-import { and, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { waysInOf } from '../accounts/account';
 import { requireApple } from '../accounts/appleSignIn';
 import { transaction, type Transaction } from '../db/database';
@@ -26,12 +26,12 @@ async function mailDate(ctx: Context, to: string, id: string): Promise<void> {
   });
 }
 
-async function perform(ctx: Context, { kind, sealed, deletionId: id }: Errand): Promise<void> {
+function perform(ctx: Context, { kind, sealed, deletionId: id }: Errand): Promise<void> {
+  if (kind === 'revokeApple') return requireApple(ctx).revoke(ctx.secrets.unseal(sealed));
   const to = ctx.secrets.unseal(sealed);
-  if (kind === 'revokeApple') await requireApple(ctx).revoke(to);
-  else if (id === null) await ctx.mailer.send({ to, ...noAccountMail });
-  else if (kind === 'mailDate') await mailDate(ctx, to, id);
-  else await ctx.mailer.send({ to, ...erasedMail(ctx.config, { id }) });
+  if (id === null) return ctx.mailer.send({ to, ...noAccountMail });
+  if (kind === 'mailDate') return mailDate(ctx, to, id);
+  return ctx.mailer.send({ to, ...erasedMail(ctx.config, { id }) });
 }
 
 /** Books the next try before this one, so that two jobs do not both make it. */
@@ -87,15 +87,19 @@ export async function startErrand(
   if (kind !== 'mailErased') await dispatch(ctx, tx, eq(errands.id, id));
 }
 
-const lastMailOf = ({ id }: Deletion): SQL | undefined =>
-  and(eq(errands.deletionId, id), isNull(errands.nextTryAt));
+const errandsOf = ({ id }: Deletion, kind: Errand['kind']): SQL | undefined =>
+  and(eq(errands.deletionId, id), eq(errands.kind, kind));
 
 export function releaseLastMail(ctx: Context, tx: Transaction, deletion: Deletion): Promise<void> {
-  return dispatch(ctx, tx, lastMailOf(deletion));
+  return dispatch(ctx, tx, errandsOf(deletion, 'mailErased'));
 }
 
-export async function dropLastMail(tx: Transaction, deletion: Deletion): Promise<void> {
-  await tx.delete(errands).where(lastMailOf(deletion));
+export async function dropErrands(
+  tx: Transaction,
+  deletion: Deletion,
+  kind: Errand['kind'],
+): Promise<void> {
+  await tx.delete(errands).where(errandsOf(deletion, kind));
 }
 
 export async function retryErrands(ctx: Context): Promise<void> {

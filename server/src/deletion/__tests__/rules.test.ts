@@ -50,10 +50,11 @@ function problemsWith(columns) {
       unlink: parent === 'users' && onDelete === SET_NULL,
       deleteWithRun: parent === 'runs' && onDelete === CASCADE,
       followsKey: losesRows(parent) && [CASCADE, SET_NULL].includes(onDelete),
+      rebuild: name === 'data_exports.named',
       namesNobody: !losesRows(parent),
     };
     if (!fits[rule]) return `${name} has a key that does not fit its rule`;
-    return rule === 'namesNobody' || indexed ? [] : `${name} needs an index`;
+    return indexed || !losesRows(parent) ? [] : `${name} needs an index`;
   }
 
   const real = new Set(columns.flatMap(({ table, column }) => [table, `${table}.${column}`]));

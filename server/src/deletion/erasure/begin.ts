@@ -5,7 +5,8 @@ import type { Transaction } from '../../db/database';
 import { identifiers } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import { updateDeletion, type OpenDeletion } from '../deletions';
-import { dropLastMail, startErrand } from '../errands';
+import { dropErrands, startErrand } from '../errands';
+import { rebuildExportsNaming } from '../export/exportJob';
 import { readFootprint } from '../footprint';
 import { applyRequest } from '../waiting';
 import { nameOfStep } from './steps';
@@ -28,9 +29,11 @@ export async function beginErasure(
   await forgetCodes(ctx, tx, addresses);
   await ctx.limits.forget(tx, addresses);
 
+  await dropErrands(tx, deletion, 'mailDate');
   if (email) await startErrand(ctx, tx, 'mailErased', email, deletion);
   for (const token of appleTokens) await startErrand(ctx, tx, 'revokeApple', token, deletion);
 
+  await rebuildExportsNaming(ctx, tx, userId);
   const counts = await readFootprint(tx, userId);
   await updateDeletion(tx, deletion, { counts, step: nameOfStep(0), lastError: null });
 }
@@ -45,5 +48,5 @@ export async function eraseAgain(
   const deletion = await applyRequest(ctx, tx, userId, { requestedAt: erasedAt, dueAt: erasedAt });
   if (deletion.step !== null) return;
   await beginErasure(ctx, tx, { ...deletion, userId });
-  await dropLastMail(tx, deletion);
+  await dropErrands(tx, deletion, 'mailErased');
 }

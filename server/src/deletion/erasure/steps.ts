@@ -13,9 +13,11 @@ export interface Step {
   rule: TableRule;
 }
 
+const BATCHED: ColumnRule[] = ['delete', 'deleteWithRun', 'unlink'];
+
 export const STEPS: Step[] = Object.entries(TABLE_RULES).flatMap(([table, rule]) =>
   Object.entries(typeof rule.erasure === 'string' ? {} : rule.erasure)
-    .filter(([, action]) => action !== 'followsKey' && action !== 'namesNobody')
+    .filter(([, action]) => BATCHED.includes(action))
     .map(([column, action]) => ({ name: `${table}.${column}`, table, column, action, rule })),
 );
 

@@ -19,7 +19,11 @@ export const TABLE_RULES: Record<string, TableRule> = {
   },
   apple_ids: { erasure: { user_id: 'delete' }, export: secret },
   codes: { erasure: { user_id: 'delete' }, export: secret },
-  data_exports: { erasure: { user_id: 'delete' }, hasJobs: true, export: bookkeeping },
+  data_exports: {
+    erasure: { user_id: 'delete', named: 'rebuild' },
+    hasJobs: true,
+    export: bookkeeping,
+  },
 
   identifiers: { erasure: { user_id: 'delete' }, export: 'contacts' },
   address_books: {
