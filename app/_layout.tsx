@@ -21,6 +21,15 @@ function Screens(): ReactNode {
       <Stack.Protected guard={standing === 'onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
+      <Stack.Protected guard={standing === 'leaving'}>
+        <Stack.Screen name="leaving" />
+      </Stack.Protected>
+      <Stack.Protected guard={standing === 'suspended'}>
+        <Stack.Screen name="suspended" />
+      </Stack.Protected>
+      <Stack.Protected guard={standing === 'active' || standing === 'suspended'}>
+        <Stack.Screen name="delete-account" />
+      </Stack.Protected>
     </Stack>
   );
 }

@@ -1,12 +1,15 @@
 import { messageOf } from '@lamppost/core';
 import { useState, type ReactNode } from 'react';
+import { Farewell } from '@/components/account/Farewell';
 import { SignInCodeForm } from '@/components/account/SignInCodeForm';
 import { SignInForm } from '@/components/account/SignInForm';
 import { Banner } from '@/components/ui/Banner';
+import { useDepartureState } from '@/src/account/useDeletion';
 import { useLinkSignIn } from '@/src/account/useSignIn';
 
 export default function SignInScreen(): ReactNode {
   const [{ email, isMailed }, setStep] = useState({ email: '', isMailed: false });
+  const { isAsking, farewell } = useDepartureState();
   const link = useLinkSignIn();
   const banner = link.error ? (
     <Banner tone="danger" text={messageOf(link.error)} />
@@ -14,6 +17,7 @@ export default function SignInScreen(): ReactNode {
     link.isPending && <Banner text="Signing you in…" />
   );
 
+  if (isAsking || farewell) return <Farewell />;
   return isMailed ? (
     <SignInCodeForm
       email={email}

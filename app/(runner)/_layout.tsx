@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWelcomeBack } from '@/src/account/useKeepAccount';
 import { useContactChecks } from '@/src/friends/contacts/useContactChecks';
 import { usePendingProfileLink } from '@/src/friends/following/usePendingProfileLink';
 import { usePushMessages } from '@/src/inbox/usePushMessages';
@@ -12,5 +13,6 @@ export default function RunnerLayout(): ReactNode {
   useContactChecks();
   usePushMessages();
   usePendingProfileLink();
+  useWelcomeBack();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -23,10 +26,22 @@ export function AccountSettings(): ReactNode {
           onPress={() => Linking.openURL(`${serverUrl}/privacy/`)}
         />
         <ListRow
+          icon={Download}
+          title="Download my data"
+          detail="Your runs as GPX, and all the rest"
+          onPress={() => router.push('/settings/data')}
+        />
+        <ListRow
           icon={LogOut}
           title="Sign out"
           detail={email ?? 'Signed in with Apple'}
           onPress={signOut.mutate}
+        />
+        <ListRow
+          icon={Trash}
+          title="Delete account"
+          tone="danger"
+          onPress={() => router.push('/delete-account')}
         />
       </Card>
     </Section>

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FilesDevice } from '@/src/devices/files';
 import type { LocationAccess, LocationDevice } from '@/src/devices/location';
 import type { KeyValueStorage } from '@/src/devices/storage';
+import { createDepartures, type Departures } from '@/src/services/account/departures';
 import { createBasics, type Basics } from '@/src/services/basics';
 import { createRunServices, type RunServices } from '@/src/services/runs';
 import { createStationCache } from '@/src/services/stations/stationCache';
@@ -21,12 +22,14 @@ export interface NodePhone {
   foreground: StoreApi<boolean>;
   gps: { access: LocationAccess; isUpdating: boolean };
   keyValue: KeyValueStorage;
+  keychain: KeyValueStorage;
   database: MemoryDatabase;
   launch: () => Promise<NodeApp>;
 }
 
 /** The app's real services, on devices that live in memory. */
 export interface NodeApp extends Basics<never>, RunServices {
+  departures: Departures;
   /** Delivers the points in batches, and sets the clock to each batch's end. */
   move: (points: Waypoint[]) => Promise<void>;
   /** From Start at the first point to Finish at the last, with a pause between two segments. */
@@ -60,24 +63,20 @@ function until<Device extends object>(killed: AbortSignal, device: Device): Devi
 }
 
 export async function createNodePhone(serverUrl: string, now = Date.now()): Promise<NodePhone> {
-  const keychain = memoryStorage();
   const phone: NodePhone = {
     clock: { now: () => now, set: (instant) => void (now = instant) },
     online: createStore<boolean>(() => true),
     foreground: createStore<boolean>(() => true),
     gps: { access: 'granted', isUpdating: false },
     keyValue: memoryStorage(),
+    keychain: memoryStorage(),
     database: await openMemoryDatabase(),
-    launch: () => launch(phone, keychain, serverUrl),
+    launch: () => launch(phone, serverUrl),
   };
   return phone;
 }
 
-async function launch(
-  phone: NodePhone,
-  keychain: KeyValueStorage,
-  serverUrl: string,
-): Promise<NodeApp> {
+async function launch(phone: NodePhone, serverUrl: string): Promise<NodeApp> {
   const { clock, online, foreground } = phone;
   const life = new AbortController();
   const basics = createBasics({
@@ -88,11 +87,12 @@ async function launch(
     files,
     randomId: randomUUID,
     keyValue: until(life.signal, phone.keyValue),
-    secureStorage: until(life.signal, keychain),
+    secureStorage: until(life.signal, phone.keychain),
     location: until(life.signal, locationOf(phone.gps)),
     openDatabase: () => Promise.resolve(until(life.signal, phone.database)),
   });
   const services = createRunServices(basics, createStationCache(basics));
+  const departures = createDepartures(basics);
   const { recorder } = services;
   await basics.session.restore();
 
@@ -107,6 +107,7 @@ async function launch(
   return {
     ...basics,
     ...services,
+    departures,
     move,
     async record(segments) {
       for (const [index, points] of segments.entries()) {

@@ -22,6 +22,8 @@ export interface CallOptions extends Pick<Transfer, 'signal' | 'onProgress'> {
   timeoutMs?: number;
   /** Refuses to send the call under any other account. */
   asAccount?: string;
+  /** Sends this token in place of the signed-in account's. */
+  withToken?: string;
 }
 
 /** Every failure is an `ApiError` with a sentence for the runner. */
@@ -57,7 +59,10 @@ export function createApi(
 
   async function exchange(route: Route, input: Input, transport: Transport): Promise<never> {
     if (!online.getState()) throw unreachable();
-    const token = route.access === 'public' ? null : await session.token().catch(failUnreachable);
+    const token =
+      route.access === 'public'
+        ? null
+        : (input.withToken ?? (await session.token().catch(failUnreachable)));
     if (input.asAccount !== undefined && input.asAccount !== session.accountId()) {
       throw new ApiError('signedOut', 'Please sign in again.');
     }

@@ -1,4 +1,5 @@
 import type { Devices } from '@/src/devices';
+import { wipeableFiles } from './account/wipeableFiles';
 import { createAccountStorage, type AccountStorage } from './accountStorage';
 import { createApi, type Api } from './api';
 import { createSession, type Session } from './session';
@@ -18,6 +19,9 @@ export function createBasics<Given extends Pick<Devices, BasicDevice>>(
 ): Basics<never> & { devices: Given } {
   const storage = createAccountStorage(devices);
   const session = createSession(devices);
-  storage.onWipe(devices.files.clear);
-  return { devices, storage, session, api: createApi(devices, session) };
+  const files = wipeableFiles(devices.files, storage);
+  session.onAccountChange((accountId) => {
+    if (accountId !== null) storage.reopen(accountId);
+  });
+  return { devices, storage, session, api: createApi({ ...devices, files }, session) };
 }

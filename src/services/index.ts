@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/query-core';
 import type { Devices } from '@/src/devices';
 import type { PushGateway } from '@/src/devices/push';
+import { createDepartures, type Departures } from './account/departures';
 import { createBasics, type Basics } from './basics';
 import { createContactSync, type ContactSync } from './contacts/contactSync';
 import { createOfflineMap, type OfflineMap } from './maps/offlineMap';
@@ -19,6 +20,7 @@ export interface Services extends Basics, RunServices {
   watchStations: WatchStations;
   contactSync: ContactSync;
   offlineMap: OfflineMap;
+  departures: Departures;
 }
 
 /** Called once by an entry, outside React, since a headless start has no React tree. */
@@ -38,6 +40,7 @@ export function startServices(devices: Devices): Services {
     offlineMap: createOfflineMap(basics),
     watchStations: createStationWatch(realtime),
     contactSync: createContactSync(basics),
+    departures: createDepartures(basics),
   };
 
   // If it fails, the stored account stands until the next opportunity.

@@ -1,7 +1,9 @@
 import type { Account, SignIn } from '@lamppost/core';
 import { createStore } from 'zustand/vanilla';
+import { takeTurns } from '@/src/db/turns';
 import type { Devices } from '@/src/devices';
 import type { Observable } from '@/src/devices/observable';
+import { createFormerSignIns, type FormerSignIns } from './account/formerSignIns';
 
 const ACCOUNT_KEY = 'signedInAccount';
 const TOKEN_KEY = 'sessionToken';
@@ -23,7 +25,9 @@ export interface Session {
   begin: (signIn: SignIn) => Promise<void>;
   /** Takes the server's latest word on the account, unless it is no longer the one signed in. */
   update: (account: Account) => Promise<void>;
+  /** Signs out on the phone at once, and moves the token to `former`. */
   end: () => Promise<void>;
+  former: Omit<FormerSignIns, 'keep'>;
   /** Ends the session, unless a newer sign-in has replaced the token that the server refused. */
   refused: (token: string | null) => Promise<void>;
 }
@@ -34,18 +38,37 @@ export function createSession({
 }: Pick<Devices, 'keyValue' | 'secureStorage'>): Session {
   const state = createStore<SessionState>(() => ({ restored: false, account: null }));
   const accountId = (): string | null => state.getState().account?.id ?? null;
+  const former = createFormerSignIns({ keyValue, secureStorage });
+  const inTurn = takeTurns();
   let currentToken: string | null = null;
 
-  async function end(): Promise<void> {
+  async function keepTokenOf(formerId: string): Promise<void> {
+    const token = await secureStorage.getItem(TOKEN_KEY);
+    if (token !== null) await former.keep(formerId, token);
+  }
+
+  function end(): Promise<void> {
+    const formerId = accountId();
+    // Queued before anyone hears of it, so that a listener finds the token in `former`.
+    const stored = inTurn(async () => {
+      // Full or locked storage must not keep a runner signed in.
+      if (formerId !== null) await keepTokenOf(formerId).catch(() => undefined);
+      await Promise.all([keyValue.removeItem(ACCOUNT_KEY), secureStorage.removeItem(TOKEN_KEY)]);
+    });
     currentToken = null;
     state.setState({ account: null });
-    await Promise.all([keyValue.removeItem(ACCOUNT_KEY), secureStorage.removeItem(TOKEN_KEY)]);
+    return stored;
   }
 
   return {
     state,
     accountId,
     end,
+    former: {
+      accountIds: () => inTurn(former.accountIds),
+      tokenOf: (id) => inTurn(() => former.tokenOf(id)),
+      forget: (id) => inTurn(() => former.forget(id)),
+    },
 
     // The keychain outlives a reinstall on iOS, so the stored account decides who is signed in.
     async restore() {

@@ -1,4 +1,4 @@
-import { ApiError, DAY_MS, messageOf, MINUTE_MS, SECOND_MS } from '@lamppost/core';
+import { ApiError, DAY_MS, hasErrorCode, messageOf, MINUTE_MS, SECOND_MS } from '@lamppost/core';
 
 export const SHORTEST_WAIT_MS = 2 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * MINUTE_MS;
@@ -25,7 +25,8 @@ export const UNTRIED: Progress = {
 };
 
 function isRefusal(error: unknown): boolean {
-  if (!(error instanceof ApiError)) return false;
+  // These two speak of the account and not of the run, which uploads once the runner is back.
+  if (!(error instanceof ApiError) || hasErrorCode(error, 'leaving', 'suspended')) return false;
   return error.status >= 400 && error.status < 500 && !PASSING_REFUSALS.includes(error.status);
 }
 

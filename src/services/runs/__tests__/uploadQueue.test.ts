@@ -100,15 +100,14 @@ test('a late retry of a run that was deleted drops it', async () => {
 test('after a 401 it waits for its own runner, and never shows or uploads under another', async () => {
   const { app, request, wait } = await afterSaving(refusal('signedOut'));
   request.mockClear().mockResolvedValue(CONFIRMED);
+  const uploads = () => request.mock.calls.filter(([{ url }]) => url.endsWith('/runs'));
   await app.session.begin(signInOf('jon'));
   await wait(DAY_MS);
-  expect([pending(app), request.mock.calls]).toEqual([[], []]);
+  expect([pending(app), uploads()]).toEqual([[], []]);
 
   await app.session.begin(signInOf('mia'));
   await settle();
-  expect(request.mock.calls).toMatchObject([
-    [{ headers: { authorization: 'Bearer token of mia' } }],
-  ]);
+  expect(uploads()).toMatchObject([[{ headers: { authorization: 'Bearer token of mia' } }]]);
 });
 
 test.each([null, '[{"id":'])(
@@ -144,6 +143,7 @@ test('an upload that fails after a wipe leaves nothing behind', async () => {
   const { phone, app } = await afterSaving(new Promise((resolve) => (answer = resolve)));
   await app.session.end();
   await app.storage.wipe('mia');
+  await app.session.former.forget('mia');
   answer(refusal('internal'));
   await settle();
   expect([await phone.keyValue.getAllKeys(), await journaledFixes(phone)]).toEqual([[], 0]);
