@@ -32,6 +32,8 @@ async function uploadAsNewRunner(server: TestServer, segments: Waypoint[][]): Pr
 /** Records and uploads a public run as the app would, and returns what a stranger is served. */
 export async function replay(server: TestServer, segments: Waypoint[][]): Promise<Replayed> {
   const id = await uploadAsNewRunner(server, segments);
+  // Snapping to the streets changes the route that is served from then on.
+  await server.jobsDone();
   const stranger = await server.signUp('Second runner');
   const run = await stranger.call(runsApi.detail, { params: { id } });
   return {
