@@ -25,15 +25,21 @@ function withoutStale(samples: readonly StepSample[]): StepSample[] {
     const lagsBehind = (last = sample): boolean =>
       perMinute(sample.total - last.total, secondsBetween(last, sample)) > HUMAN_SPM.max;
     if (sample.total <= (kept.at(-1)?.total ?? -1)) continue;
-    while (kept.length > 1 && lagsBehind(kept.at(-1))) kept.pop();
+    while (kept.length > 0 && lagsBehind(kept.at(-1))) kept.pop();
     kept.push(sample);
   }
   return kept;
 }
 
+function separateCounts(samples: readonly StepSample[]): StepSample[][] {
+  const starts = samples.flatMap(({ total }, index) => (index === 0 || total === 0 ? index : []));
+  return starts.map((start, index) => samples.slice(start, starts[index + 1]));
+}
+
 /** Takes the samples in order of time. */
 export function cadenceOf(samples: readonly StepSample[], moving: Stopwatch): Cadence {
-  const counts = pairsOf(withoutStale(samples)).flatMap(([earlier, later]) => {
+  const pairs = separateCounts(samples).flatMap((count) => pairsOf(withoutStale(count)));
+  const counts = pairs.flatMap(([earlier, later]) => {
     const [startS, endS] = [moving(earlier.t).clockS, moving(later.t).clockS];
     // Of a count that is mostly pause, nobody knows how many steps were run.
     if (endS - startS <= secondsBetween(earlier, later) / 2) return [];
@@ -57,7 +63,7 @@ export function cadenceOf(samples: readonly StepSample[], moving: Stopwatch): Ca
   };
 }
 
-/** Steps per minute over the 15 s up to `now`, from the run's samples in order of time. */
+/** Steps per minute over the 15 s up to `now`, from one count's samples in order of time. */
 export function liveCadence(samples: readonly StepSample[], now: number): number | null {
   const recentFrom = (sample?: StepSample): number =>
     countWhile(samples, ({ total }) => total < (sample?.total ?? 0) - RECENT_STEPS);

@@ -2,7 +2,7 @@ import { countWhile } from './sorted';
 import type { Stopwatch } from './stopwatch';
 import type { HeartRateSample } from './track';
 
-const HUMAN_BPM = { min: 25, max: 250 };
+export const isHumanBpm = (bpm: number): boolean => bpm >= 25 && bpm <= 250;
 
 export interface HeartRates {
   max: number | null;
@@ -14,7 +14,7 @@ export interface HeartRates {
 export function heartRatesOf(samples: readonly HeartRateSample[], moving: Stopwatch): HeartRates {
   const beats = samples
     .map(({ t, bpm }) => ({ bpm, ...moving(t) }))
-    .filter(({ bpm, paused }) => !paused && bpm >= HUMAN_BPM.min && bpm <= HUMAN_BPM.max);
+    .filter(({ bpm, paused }) => !paused && isHumanBpm(bpm));
   const highest = beats.reduce((max, { bpm }) => Math.max(max, bpm), 0);
 
   return {

@@ -17,7 +17,10 @@ export interface HeartRateSample {
   bpm: number;
 }
 
-/** The steps taken from the start of the run until `t`. */
+/**
+ * The steps counted from the start of the run until `t`. A total of 0 begins a new count, as after
+ * a restart of the app: the steps since the sample before it are unknown.
+ */
 export interface StepSample {
   t: number;
   total: number;

@@ -54,6 +54,18 @@ describe('cadence', () => {
     ).toBe(180);
   });
 
+  test('a stretch that nobody counted is empty, and does not lower the average', () => {
+    const steps = [...count(1, 100), ...count(400, 600, (second) => (second - 400) * 3)];
+    const run = analyzeTrack(trackOf([{ s: 600 }], { steps }));
+    expect(run.avgCadenceSpm).toBe(180);
+    expect(new Set(run.charts.cadence)).toEqual(new Set([180, null]));
+  });
+
+  test('a count that opens with a stale total is no spike', () => {
+    const steps = [{ t: at(1), total: 0 }, ...count(2, 600, (second) => 400 + second * 3)];
+    expect(analyzeTrack(trackOf([{ s: 600 }], { steps })).avgCadenceSpm).toBe(180);
+  });
+
   test('leaves out the steps of a pause', () => {
     const steps = [...count(1, 200), ...count(300, 500, (second) => second * 3 - 200)];
     const track = trackOf([{ s: 200 }, { s: 100, mps: 1, paused: true }, { s: 200 }], { steps });
