@@ -6,6 +6,7 @@ import { appleAccount } from './standIns/apple';
 import { clock } from './standIns/clock';
 import { contactControls } from './standIns/contacts';
 import { gpsControls } from './standIns/location';
+import { sensorControls } from './standIns/sensors';
 import { lastShared } from './standIns/share';
 import { foreground, online } from './standIns/system';
 
@@ -31,6 +32,7 @@ export function exposeControls(services: Services): void {
     lastShared,
     appleAccount,
     gps: gpsControls,
+    sensors: sensorControls,
     contacts: contactControls,
   };
   Object.assign(window, { preview });

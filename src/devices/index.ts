@@ -2,6 +2,7 @@ import type { Clock } from '@lamppost/core';
 import type { AppleDevice } from './apple';
 import type { ContactsDevice } from './contacts';
 import type { FilesDevice } from './files';
+import type { HeartRateDevice } from './heartRate';
 import type { LocationDevice } from './location';
 import type { MapDevice } from './map';
 import type { Observable } from './observable';
@@ -9,6 +10,7 @@ import type { MediaPicker } from './picker';
 import type { PushGateway, PushSource } from './push';
 import type { ShareSheet } from './share';
 import type { SqlDatabase } from './sqlite';
+import type { StepsDevice } from './steps';
 import type { KeyValueStorage, TextStorage } from './storage';
 
 /** The world outside the app. An entry point builds it and hands it in. */
@@ -28,6 +30,8 @@ export interface Devices {
   /** Null on Android. */
   apple: AppleDevice | null;
   location: LocationDevice;
+  heartRate: HeartRateDevice;
+  steps: StepsDevice;
   map: MapDevice;
   contacts: ContactsDevice;
   createPushGateway: (fromServer: PushSource) => PushGateway;

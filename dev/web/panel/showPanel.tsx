@@ -8,6 +8,7 @@ import { GpsSection } from './GpsSection';
 import { InboxSection } from './InboxSection';
 import { LoginsSection } from './LoginsSection';
 import { PhoneSection } from './PhoneSection';
+import { SensorsSection } from './SensorsSection';
 import { ShareSection } from './ShareSection';
 
 export function showPanel(services: Services): void {
@@ -22,6 +23,7 @@ export function showPanel(services: Services): void {
         <InboxSection />
         <ShareSection />
         <GpsSection />
+        <SensorsSection />
         <PhoneSection />
         <ContactsSection />
         <FollowingSection />

@@ -5,12 +5,23 @@ import { serverUrl } from '../serverUrl';
 import { phoneState } from './phoneState';
 
 const offset = phoneState('clockOffsetMs', 0);
+let heldAt: number | undefined;
 
 export const inbox = createStore<{ messages: InboxMessage[] }>(() => ({ messages: [] }));
 
 /** The clock that the preview and the dev server share. Whichever is ahead pulls the other along. */
 export const clock = {
-  now: (): number => Date.now() + offset.getState(),
+  now: (): number => heldAt ?? Date.now() + offset.getState(),
+
+  /** Lets something happen at an instant that a sped-up clock has skipped. */
+  asOf(instant: number, happen: () => void): void {
+    heldAt = instant;
+    try {
+      happen();
+    } finally {
+      heldAt = undefined;
+    }
+  },
 
   /** The server follows within a second, or at once after `sync`. */
   advance(milliseconds: number): void {

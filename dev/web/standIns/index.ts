@@ -9,6 +9,7 @@ import { files } from './files';
 import { location } from './location';
 import { map } from './map';
 import { picker } from './picker';
+import { heartRate, steps } from './sensors';
 import { share } from './share';
 import { browserStorage, foreground, online, openSystemSettings } from './system';
 
@@ -27,6 +28,8 @@ export const previewDevices: Devices = {
   share,
   apple,
   location,
+  heartRate,
+  steps,
   map,
   contacts,
   createPushGateway: createSocketPush,

@@ -4,6 +4,7 @@ import type { LocationReceiver, RawLocation } from '@/src/devices/location';
 import type { Waypoint } from '../../waypoints';
 import { clock } from './clock';
 import { gps, sense } from './locationState';
+import { feel } from './sensors';
 
 /** While the runner moves, the way they take gives the fixes. */
 export const isMoving = createStore<boolean>(() => false);
@@ -19,6 +20,7 @@ export const hereAndNow = (): Waypoint => ({
 
 /** Delivers as the systems do: with fractional times, out of order, twice and side by side. */
 export async function deliver(points: Waypoint[]): Promise<void> {
+  feel(points);
   const batch = points.flatMap(sense).map((raw) => ({ ...raw, timestamp: raw.timestamp + 0.25 }));
   if (!gps.getState().isUpdating || batch.length === 0) return;
   const straggler = batch.length > 2 ? batch.splice(-2, 1) : [];

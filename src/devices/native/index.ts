@@ -8,6 +8,7 @@ import { apple } from './apple';
 import { contacts } from './contacts';
 import { files } from './files';
 import { observeForeground } from './foreground';
+import { heartRate } from './heartRate';
 import { location } from './location';
 import { map } from './map';
 import { observeConnection } from './online';
@@ -15,6 +16,7 @@ import { picker } from './picker';
 import { createSocketPush } from './push';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
+import { createSteps } from './steps';
 
 export function createPhoneDevices(serverUrl: string): Devices {
   return {
@@ -32,6 +34,8 @@ export function createPhoneDevices(serverUrl: string): Devices {
     share,
     apple: Platform.OS === 'ios' ? apple : null,
     location,
+    heartRate,
+    steps: createSteps(),
     map,
     contacts,
     createPushGateway: createSocketPush,
