@@ -21,7 +21,6 @@ import { lookupKeyOf } from '@lamppost/server/friends/contacts/keys';
 import type { Context } from '@lamppost/server/platform/context';
 import sharp from 'sharp';
 import type { RunnerClient } from '../server/client';
-import type { DevServer } from '../server/devServer';
 import { addIdentifier, checkBook } from './contacts';
 import { appleProof } from './deletion';
 import { follow, tapFollow } from './following';
@@ -89,11 +88,7 @@ async function markContacts(site: Site, { runner, friend, markers }: MarkedRunne
     phone: `+12025550${199 - numbersGiven++}`,
   };
   for (const kind of offers.phoneNumbers ? (['email', 'phone'] as const) : (['email'] as const)) {
-    await addIdentifier(
-      { inbox: site.inbox } as DevServer,
-      runner,
-      mark(markers, `added ${kind}`, values[kind]),
-    );
+    await addIdentifier(site, runner, mark(markers, `added ${kind}`, values[kind]));
     markers[`${kind} lookup key`] = lookupKeyOf(site.ctx as Context, kind, values[kind]);
     markers[`limits by added ${kind}`] = limitKeyOf(site, values[kind]);
   }

@@ -5,7 +5,7 @@ import { closeGates, killAtCommit } from './deletion/killAtCommit';
 import { assertErased, castRunner, openSite } from './deletion/site';
 
 /** Enough rows for several batches. */
-const BULK = `insert into deleted_runs select gen_random_uuid(), $1 from generate_series(1, 1200)`;
+const BULK = `insert into deleted_runs select gen_random_uuid(), $1 from generate_series(1, 2500)`;
 
 const killedAt = (stages, commit) => async (deployment) => {
   const site = await openSite(deployment);

@@ -1,7 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { accountsApi } from '@lamppost/core';
+import { accountsApi, operationsApi, systemClock } from '@lamppost/core';
 import { createClient } from '@lamppost/dev/server/client';
+import { deleteAccount } from '@lamppost/dev/testing/deletion';
 import { buildServer, deploy } from '@lamppost/dev/testing/deployment';
+import { foundStation, freshSite, stationSeenBy } from '@lamppost/dev/testing/stations';
+import { saveRun } from '@lamppost/dev/testing/tracks';
 import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
 import { packagePath } from '../platform/packagePath';
@@ -76,4 +79,25 @@ test('SIGTERM lets a request under way finish', async () => {
   await holder.end();
   expect((await request).statusCode).toBe(204);
   expect(await exitCode).toBe(0);
+});
+
+test('a runner signs in by mail, founds a station, uploads a run and deletes the account', async () => {
+  const [mia, noah] = await Promise.all(
+    ['Mia', 'Noah'].map((name) => deployment.signUp(server, name)),
+  );
+  const station = await foundStation(mia, 'Old Bridge', freshSite());
+  await saveRun({ clock: systemClock }, mia, { from: station, distanceM: 5200 });
+  expect(await stationSeenBy(noah, station)).toMatchObject({
+    founder: { id: mia.id },
+    totalDistanceM: 5200,
+  });
+
+  await deleteAccount(deployment, mia, 'now');
+  await expect.poll(() => deployment.inbox.lastTo(mia.email).subject).toMatch(/is erased$/);
+  await expect(mia.call(accountsApi.me)).rejects.toMatchObject({ status: 410 });
+  expect(await stationSeenBy(noah, station)).toMatchObject({
+    founder: 'former',
+    totalDistanceM: 0,
+  });
+  expect(await noah.call(operationsApi.health)).toEqual({ status: 'ok', overdueDeletions: 0 });
 });

@@ -6,7 +6,6 @@ import { identifiers } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import { updateDeletion, type OpenDeletion } from '../deletions';
 import { dropErrands, startErrand } from '../errands';
-import { rebuildExportsNaming } from '../export/exportJob';
 import { readFootprint } from '../footprint';
 import { applyRequest } from '../waiting';
 import { nameOfStep } from './steps';
@@ -33,7 +32,6 @@ export async function beginErasure(
   if (email) await startErrand(ctx, tx, 'mailErased', email, deletion);
   for (const token of appleTokens) await startErrand(ctx, tx, 'revokeApple', token, deletion);
 
-  await rebuildExportsNaming(ctx, tx, userId);
   const counts = await readFootprint(tx, userId);
   await updateDeletion(tx, deletion, { counts, step: nameOfStep(0), lastError: null });
 }

@@ -18,7 +18,7 @@ import { beginErasure } from './begin';
 import { finishErasure } from './finish';
 import { clearRows, indexOfStep, nameOfStep, STEPS, type Step } from './steps';
 
-const ROWS_PER_BATCH = 500;
+const ROWS_PER_BATCH = 1000;
 
 /** After this long the job queues itself again, so that neither others nor a shutdown wait long. */
 const TURN_MS = 5 * SECOND_MS;

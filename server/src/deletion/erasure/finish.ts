@@ -4,6 +4,7 @@ import { users } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import { updateDeletion, type OpenDeletion } from '../deletions';
 import { releaseLastMail } from '../errands';
+import { rebuildExportsNaming } from '../export/exportJob';
 import { record } from '../ledger/ledger';
 import { clearRows, STEPS } from './steps';
 
@@ -19,6 +20,7 @@ export async function finishErasure(
   for (const step of STEPS) await clearRows(ctx, tx, step, { userId });
   await ctx.jobs.forget(tx, [userId]);
   await ctx.limits.forget(tx, [userId]);
+  await rebuildExportsNaming(ctx, tx, userId);
   await tx.delete(users).where(eq(users.id, userId));
 
   await updateDeletion(tx, deletion, { erasedAt: ctx.clock.now(), step: null, lastError: null });

@@ -21,7 +21,7 @@ export type ColumnRule =
   | 'deleteWithRun'
   /** It is the id of a row that erasure may remove, and its foreign key does the rest. */
   | 'followsKey'
-  /** It lists the runners in someone's export, which is built again as erasure begins. */
+  /** It lists the runners in someone's export, which is built again as erasure ends. */
   | 'rebuild'
   /** It is the id of something that is no runner and outlasts them, or has no table. */
   | 'namesNobody';
