@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import {
   accountsApi,
+  cardsApi,
   contactsApi,
   dataExportApi,
   encodeTrack,
@@ -21,6 +22,7 @@ import { lookupKeyOf } from '@lamppost/server/friends/contacts/keys';
 import type { Context } from '@lamppost/server/platform/context';
 import sharp from 'sharp';
 import type { RunnerClient } from '../server/client';
+import { storeCardPicture } from './cards';
 import { addIdentifier, checkBook } from './contacts';
 import { appleProof } from './deletion';
 import { follow, tapFollow } from './following';
@@ -111,6 +113,12 @@ async function markRelations(site: Site, { runner, friend }: MarkedRunner): Prom
   await runner.call(notificationsApi.markRead, { body: { through: site.clock.now() } });
 }
 
+async function markCards(_site: Site, { runner, run, markers }: MarkedRunner): Promise<void> {
+  const params = await storeCardPicture(runner, run);
+  markers['card id'] = params.id;
+  markers.card = (await runner.send(cardsApi.file, { params })).rawPayload;
+}
+
 async function markReactions(site: Site, marked: MarkedRunner): Promise<void> {
   const { runner, friend, station, run, friendsRun, markers } = marked;
   await cheerOn(runner, friendsRun);
@@ -154,7 +162,14 @@ export async function markRunner(site: Site): Promise<MarkedRunner> {
   const friendsRun = await saveRun(site, friend, { from: station, startedAt: track.startedAt });
 
   const marked = { runner, friend, station, run, friendsRun, markers };
-  for (const use of [markAccount, markContacts, markRelations, markReactions, markExports]) {
+  for (const use of [
+    markAccount,
+    markContacts,
+    markRelations,
+    markReactions,
+    markCards,
+    markExports,
+  ]) {
     await use(site, marked);
   }
   return marked;

@@ -51,6 +51,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_avatar_id_unique" UNIQUE("avatar_id")
 );
 --> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"state" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"overlay" "bytea",
+	"thumbnail" "bytea",
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "address_books" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"tokens" "bytea" NOT NULL
@@ -335,6 +347,8 @@ CREATE TABLE "stations" (
 ALTER TABLE "apple_ids" ADD CONSTRAINT "apple_ids_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_run_id_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "address_books" ADD CONSTRAINT "address_books_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_budgets" ADD CONSTRAINT "contact_budgets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_dismissals" ADD CONSTRAINT "contact_dismissals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -387,6 +401,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_search_sample_index" ON "users" USING gin ("search_name") WITH (fastupdate=off) WHERE id < '10000000-0000-0000-0000-000000000000';--> statement-breakpoint
+CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "cards_run_id_index" ON "cards" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "cards_state_index" ON "cards" USING btree ("state");--> statement-breakpoint
 CREATE INDEX "contact_dismissals_dismissed_id_index" ON "contact_dismissals" USING btree ("dismissed_id");--> statement-breakpoint
 CREATE INDEX "identifiers_lookup_key_index" ON "identifiers" USING btree ("lookup_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "identifiers_one_holder" ON "identifiers" USING btree ("lookup_key") WHERE kind <> 'signInEmail';--> statement-breakpoint

@@ -10,7 +10,7 @@ export const operationsApi = {
     response: z.object({
       operatorEmail: z.string(),
       installUrls: z.object({ ios: z.string().nullable(), android: z.string().nullable() }),
-      offers: z.object({ apple: z.boolean(), phoneNumbers: z.boolean() }),
+      offers: z.object({ apple: z.boolean(), phoneNumbers: z.boolean(), videoCards: z.boolean() }),
     }),
   }),
   health: defineRoute({

@@ -27,7 +27,7 @@ const countFootprint = statement<{ userId: string }, Footprint>(({ userId }) => 
       'commentsReceived', ${received(sql`(select * from comments where not hidden)`)},
       'followers', ${follows(sql`followee_id`, sql`follower_id`)},
       'following', ${follows(sql`follower_id`, sql`followee_id`)},
-      'cards', 0
+      'cards', ${count(sql`cards where user_id = ${userId} and state = 'ready'`)}
     ) as goes, json_build_object(
       'stations', ${count(sql`stations where founder_id = ${userId}`)},
       'reports', ${count(sql`reports where reporter_id = ${userId}`)}

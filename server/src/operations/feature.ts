@@ -1,16 +1,21 @@
 import { operationsApi } from '@lamppost/core';
+import { offersVideoCards } from '../cards/availability';
 import { serve, type Feature } from '../platform/feature';
 import { checkHealth } from './health';
 
 export const operationsFeature: Feature = {
   endpoints: [
-    serve(operationsApi.about, ({ config, apple, sms }) => ({
-      operatorEmail: config.OPERATOR_EMAIL,
+    serve(operationsApi.about, async (ctx) => ({
+      operatorEmail: ctx.config.OPERATOR_EMAIL,
       installUrls: {
-        ios: config.IOS_INSTALL_URL ?? null,
-        android: config.ANDROID_INSTALL_URL ?? null,
+        ios: ctx.config.IOS_INSTALL_URL ?? null,
+        android: ctx.config.ANDROID_INSTALL_URL ?? null,
       },
-      offers: { apple: apple !== null, phoneNumbers: sms !== null },
+      offers: {
+        apple: ctx.apple !== null,
+        phoneNumbers: ctx.sms !== null,
+        videoCards: await offersVideoCards(ctx),
+      },
     })),
     serve(operationsApi.health, checkHealth, { metered: false }),
   ],

@@ -2,6 +2,7 @@ import { notFound, type RunDetail, type RunForm } from '@lamppost/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { deletedRuns, runs } from '../db/schema';
+import { removeCardsOfRun } from '../media/cardStore';
 import type { Context } from '../platform/context';
 import { recountBoardOf } from './credit';
 import { readRun } from './detail';
@@ -33,6 +34,7 @@ export function deleteRun(ctx: Context, userId: string, id: string): Promise<voi
   return asOwner(ctx, userId, async (tx) => {
     const tombstone = and(eq(deletedRuns.id, id), eq(deletedRuns.userId, userId));
     if ((await tx.$count(deletedRuns, tombstone)) > 0) return;
+    await removeCardsOfRun(ctx, tx, { userId, runId: id });
     const [run] = await tx.delete(runs).where(ownRun(userId, id)).returning();
     if (!run) throw notFound('run');
     await tx.insert(deletedRuns).values({ id, userId });

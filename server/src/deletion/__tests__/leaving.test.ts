@@ -42,6 +42,7 @@ test('a leaving runner vanishes at once, and comes back without their book and a
       commentsReceived: 1,
       followers: 1,
       following: 2,
+      cards: 1,
     },
     stays: { stations: 1, reports: 1 },
   });

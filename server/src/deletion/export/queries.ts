@@ -71,3 +71,7 @@ export const reportsMade = (userId: string): SQL => sql`
   select created_at as at, target_type as about, reason
   from reports join moderation_cases on moderation_cases.id = case_id
   where reporter_id = ${userId} order by created_at`;
+
+export const ownCards = (userId: string): SQL => sql`
+  select id, kind, run_id as "runId", created_at as "madeAt"
+  from cards where user_id = ${userId} and state = 'ready' order by created_at`;

@@ -28,7 +28,7 @@ export const SECTIONS: Record<ExportSection, JsonFile[]> = {
   ],
   notifications: [['inbox.json', 'Your inbox', fromBatches(inboxPages)]],
   reports: [['reports.json', 'The reports you made', fromRows(queries.reportsMade)]],
-  cards: [],
+  cards: [['cards.json', 'Which run each of your run cards shows', fromRows(queries.ownCards)]],
 };
 
 const declared = Object.values(TABLE_RULES).flatMap((rule) =>

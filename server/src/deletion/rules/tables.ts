@@ -87,6 +87,7 @@ export const TABLE_RULES: Record<string, TableRule> = {
   },
   reaction_counts: { erasure: { run_id: 'followsKey' }, export: derived },
 
+  cards: { erasure: { user_id: 'delete', run_id: 'followsKey' }, hasJobs: true, export: 'cards' },
   run_details: { erasure: { run_id: 'followsKey' }, export: 'runs' },
   runs: {
     erasure: { user_id: 'delete', station_id: 'namesNobody' },
