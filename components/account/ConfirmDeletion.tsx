@@ -26,7 +26,7 @@ interface StepProps {
 
 const CONSEQUENCES: Record<DeletionTiming, BannerProps> = {
   later: {
-    text: `Your account is hidden and this phone is cleared at once. We erase it in ${DELETION_GRACE_DAYS} days.`,
+    text: `Your account is hidden and removed from this phone at once. We erase it in ${DELETION_GRACE_DAYS} days.`,
   },
   now: {
     text: 'Your account is erased right away. This cannot be undone.',

@@ -1,6 +1,7 @@
 import type { DevServer } from '../server/devServer';
 import { signUpCast, type Cast } from './cast';
 import { seedContacts } from './contacts';
+import { seedDeletion } from './deletion';
 import { seedFollows } from './follows';
 import { seedReactions } from './reactions';
 import { seedReports } from './reports';
@@ -13,5 +14,6 @@ export async function seedDemo(server: DevServer): Promise<Cast> {
   await seedRuns(server, cast);
   await seedReactions(server, cast);
   await seedReports(server, cast);
+  await seedDeletion(server, cast);
   return cast;
 }

@@ -1,5 +1,6 @@
 import { deletionApi, hasErrorCode, type Footprint, type OwnDeletion } from '@lamppost/core';
 import {
+  keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -7,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useServices } from '@/src/hooks/useServices';
+import { usePendingRuns } from '@/src/runs/usePendingRuns';
 import type { DepartureState } from '@/src/services/account/departures';
 import { askFirst } from '@/src/store/dialogStore';
 import { showFailure } from '@/src/store/toastStore';
@@ -17,9 +19,11 @@ export function useDepartureState(): DepartureState {
 
 export function useFootprint(): UseQueryResult<Footprint> {
   const { api } = useServices();
-  // Under 'runs', so that an upload refreshes it.
+  // The counts are read again whenever a waiting run has uploaded.
+  const waiting = usePendingRuns().length;
   return useQuery({
-    queryKey: ['runs', 'footprint'],
+    queryKey: ['footprint', waiting],
+    placeholderData: keepPreviousData,
     queryFn: () => api.call(deletionApi.footprint),
     staleTime: 0,
   });

@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES, PRIVACY_TRIM_M } from '@lamppost/core';
+import { CODE_LIFETIME_MINUTES, EXPORT_LIFETIME_DAYS, PRIVACY_TRIM_M } from '@lamppost/core';
 import {
   AtSign,
   BookUser,
@@ -74,7 +74,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     stored:
       'Whom you follow, ask to follow, mute, block or dismiss, your cheers and comments, and your inbox.',
     seenBy:
-      'Whoever may see a run sees its comments and its number of cheers. Your follower and following lists are open to other runners, or only to your followers if you approve them. Nobody is told that you muted or blocked them.',
+      'Whoever may see a run sees its comments and its number of cheers. Your follower and following lists are open to other runners, or only to your followers if you approve them. Nobody is told that you muted or blocked them. Other runners’ copies of their own data name you where you follow, cheer or comment on each other, and what they have downloaded stays with them.',
     keptFor: 'Until you undo or delete them, or delete your account.',
   },
   {
@@ -83,7 +83,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     stored:
       'The run cards that you export, without location tags, and the copy of your data when you ask for one.',
     seenBy: 'Only you, and whoever you share them with.',
-    keptFor: 'A card stays as long as its run. A copy of your data expires by itself.',
+    keptFor: `A card stays as long as its run. A copy of your data is removed after ${EXPORT_LIFETIME_DAYS} days, or sooner with your account.`,
   },
   {
     icon: Flag,
@@ -91,7 +91,8 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     stored: 'What you reported and why, and what the moderators decided.',
     seenBy:
       'Moderators see who reported what, and the reported station, run, comment or runner with its context, such as a runner’s latest comments. They see a reported run even if it is made private later, but never the start or end of its route. The reported runner isn’t told who reported them.',
-    keptFor: 'Reports about you go with your account. Those that you made stay without your name.',
+    keptFor:
+      'Reports about you go with your account. Those that you made stay without your name or words.',
   },
   {
     icon: Server,

@@ -12,8 +12,10 @@ export type Pages<Answer> = UseInfiniteQueryResult<InfiniteData<Answer>>;
 export function usePages<Answer extends Page<unknown>>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Answer>,
+  options?: { refetchInterval: number },
 ): Pages<Answer> {
   return useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,

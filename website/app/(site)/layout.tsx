@@ -4,6 +4,7 @@ import { Wordmark } from '../../components/ui/Wordmark';
 
 const FOOTER_LINKS = [
   { href: '/privacy/', label: 'Privacy' },
+  { href: '/delete-account/', label: 'Delete your account' },
   { href: '/console/', label: 'Moderators' },
 ];
 

@@ -1,4 +1,4 @@
-import { Flag, LogOut, ScrollText, ShieldOff } from 'lucide-react';
+import { Flag, LogOut, ScrollText, ShieldOff, UserRoundX } from 'lucide-react';
 import Link from 'next/link';
 import { usePathname } from 'next/navigation';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Wordmark } from '../ui/Wordmark';
 
 const SECTIONS = [
   { href: '/console/', label: 'Reports', icon: Flag },
+  { href: '/console/deletions/', label: 'Deletions', icon: UserRoundX },
   { href: '/console/log/', label: 'Action log', icon: ScrollText },
 ];
 
