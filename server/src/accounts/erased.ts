@@ -4,6 +4,7 @@ import type { Transaction } from '../db/database';
 import { appleIds, sessions, users } from '../db/schema';
 import type { Context } from '../platform/context';
 import { readAccount } from './account';
+import { endAllSessions } from './sessions';
 
 export const accountErased = (): ApiError =>
   new ApiError('erased', 'This account has been erased.');
@@ -18,7 +19,8 @@ export async function releaseSignIns(
   // A sign-in in flight holds one of these two rows, so its session is there by the third step.
   const apples = await tx.delete(appleIds).where(eq(appleIds.userId, userId)).returning();
   await tx.update(users).set({ emailHash: null, emailSealed: null }).where(eq(users.id, userId));
-  await tx.update(sessions).set({ userId: null, revoked: true }).where(eq(sessions.userId, userId));
+  await endAllSessions(ctx, tx, userId);
+  await tx.update(sessions).set({ userId: null }).where(eq(sessions.userId, userId));
   return { email, appleTokens: apples.map((row) => ctx.secrets.unseal(row.refreshTokenSealed)) };
 }
 

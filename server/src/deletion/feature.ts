@@ -7,6 +7,7 @@ import { readQueue, readReceipts } from './console/lists';
 import { erasureJob, startDueErasures } from './erasure/erasureJob';
 import { errandJob, retryErrands } from './errands';
 import { readFootprint } from './footprint';
+import { prepareLedgerFolder } from './ledger/folder';
 import { catchUp } from './ledger/ledger';
 import { removeLateFiles, removeRevivedFiles } from './ledger/revivedFiles';
 import {
@@ -46,6 +47,7 @@ export const deletionFeature: Feature = {
   jobs: [erasureJob, errandJob],
 
   async prepare(ctx) {
+    await prepareLedgerFolder(ctx.config);
     await catchUp(ctx);
     await removeRevivedFiles(ctx);
   },

@@ -76,3 +76,11 @@ test('nothing is acknowledged without the ledger, and a lost or older one stops 
   await restart();
   expect(await events()).toEqual(['requested']);
 });
+
+test.each([
+  ['inside the data folder', `${ctx.config.DATA_DIR}/ledger`, /^LEDGER_DIR must lie outside/],
+  ['that cannot be made', `${import.meta.filename}/ledger`, /^LEDGER_DIR cannot be written to/],
+])('a ledger folder %s stops the start', async (_, LEDGER_DIR, line) => {
+  const config = { ...ctx.config, LEDGER_DIR };
+  await expect(deletionFeature.prepare({ ...ctx, config })).rejects.toThrow(line);
+});

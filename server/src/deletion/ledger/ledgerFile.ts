@@ -1,4 +1,4 @@
-import { mkdir, open, type FileHandle } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { isMissingFile } from '../../platform/files';
@@ -60,7 +60,6 @@ export async function readLatest(folder: string, from: number): Promise<LedgerEn
 
 /** Resolves once the entry is on the disk. Callers take turns. */
 export async function appendEntry(folder: string, entry: LedgerEntry): Promise<void> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
   await withFile(ledgerPath(folder), 'a+', async (file) => {
     const lastCharacter = await readEnd(file, 1);
     if (lastCharacter === '') await withFile(folder, 'r', (listing) => listing.sync());
