@@ -162,7 +162,7 @@ export async function markRunner(site: Site): Promise<MarkedRunner> {
   const friendsRun = await saveRun(site, friend, { from: station, startedAt: track.startedAt });
 
   const marked = { runner, friend, station, run, friendsRun, markers };
-  for (const use of [
+  for (const leaveMarks of [
     markAccount,
     markContacts,
     markRelations,
@@ -170,7 +170,7 @@ export async function markRunner(site: Site): Promise<MarkedRunner> {
     markCards,
     markExports,
   ]) {
-    await use(site, marked);
+    await leaveMarks(site, marked);
   }
   return marked;
 }

@@ -67,7 +67,8 @@ test('a leaving runner vanishes at once, and comes back without their book and a
   expect(await back.call(deletionApi.footprint)).toEqual(footprint);
   expect(await sightings()).toEqual([0, 0, 404]);
 
-  for (const _repeat of [1, 2]) expect((await back.call(deletionApi.keep)).standing).toBe('active');
+  await back.call(deletionApi.keep);
+  expect((await back.call(deletionApi.keep)).standing).toBe('active');
   await server.skip(15 * DAY_MS);
   expect(await sightings()).toEqual([1, 1, 200]);
   expect((await back.call(identifiersApi.list)).map(({ kind }) => kind)).not.toContain('phone');

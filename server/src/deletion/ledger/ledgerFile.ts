@@ -21,10 +21,10 @@ export const ledgerPath = (folder: string): string => path.join(folder, 'deletio
 async function withFile<Result>(
   name: string,
   flags: string,
-  use: (file: FileHandle) => Promise<Result>,
+  work: (file: FileHandle) => Promise<Result>,
 ): Promise<Result> {
   const file = await open(name, flags, 0o600);
-  return use(file).finally(() => file.close());
+  return work(file).finally(() => file.close());
 }
 
 async function readEnd(file: FileHandle, mostBytes: number): Promise<string> {
