@@ -1,5 +1,6 @@
 import { ApiError } from '@lamppost/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseOutage } from '../db/outage';
 
 const STORAGE_FAULTS = ['EACCES', 'EPERM', 'EROFS', 'ENOSPC', 'EDQUOT', 'ENOTDIR'];
 
@@ -16,8 +17,14 @@ function toApiError(error: Thrown, request: FastifyRequest): ApiError {
   const { statusCode = 500, code = '' } = error;
   if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
   if (statusCode === 415) return new ApiError('unsupported', 'This request must be sent as JSON.');
-  if (statusCode < 500)
+  if (statusCode < 500 || error === request.raw.errored)
     return new ApiError('invalid', `This request can’t be read: ${error.message}.`);
+  if (isDatabaseOutage(error)) {
+    return new ApiError(
+      'unavailable',
+      'Lamppost is unavailable right now. Please try again in a moment.',
+    );
+  }
   if (STORAGE_FAULTS.includes(code)) {
     return new ApiError('unavailable', 'We can’t store files right now. Please try again later.');
   }

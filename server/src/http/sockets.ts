@@ -1,10 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
 import { ApiError } from '@lamppost/core';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { authenticate } from '../accounts/authenticate';
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { rooms, type RunnerSocket } from '../platform/sockets';
+import { createFanOut } from './fanOut';
 
 async function admit(ctx: Context, socket: RunnerSocket): Promise<void> {
   const token: unknown = socket.handshake.auth.token;
@@ -14,8 +14,7 @@ async function admit(ctx: Context, socket: RunnerSocket): Promise<void> {
 }
 
 export function acceptSockets(httpServer: HttpServer, ctx: Context, features: Feature[]): void {
-  const errorHandler = (err: Error): void => ctx.log.error({ err }, 'socket fan-out failed');
-  ctx.sockets.adapter(createAdapter(ctx.db.$client, { errorHandler }));
+  ctx.sockets.adapter(createFanOut(ctx));
   // WebSockets alone need no sticky routing between server processes.
   ctx.sockets.attach(httpServer, { transports: ['websocket'], maxHttpBufferSize: 4096 });
 

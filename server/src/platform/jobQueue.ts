@@ -1,7 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@lamppost/core';
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Database, Queryable, Transaction } from '../db/database';
+import { isDatabaseOutage } from '../db/outage';
 import { describeError, type Log } from './log';
 
 export interface JobKind {
@@ -29,10 +31,24 @@ const asBossDb = (db: Queryable): PgBoss.Db => ({
 
 export function createJobQueue(database: Database, log: Log): JobQueue {
   const ownQueries = new Set<Promise<unknown>>();
+  let isRunning = false;
+
+  // pg-boss records a job's end without awaiting it, so a failure there would end the process.
+  const outlastOutage: PgBoss.Db['executeSql'] = async (text, values) => {
+    for (;;) {
+      try {
+        return await database.$client.query(text, values);
+      } catch (error) {
+        if (!isRunning || !isDatabaseOutage(error)) throw error;
+        await sleep(SECOND_MS);
+      }
+    }
+  };
+
   const boss = new PgBoss({
     db: {
       executeSql(text, values) {
-        const query = database.$client.query(text, values);
+        const query = outlastOutage(text, values);
         ownQueries.add(query);
         return query.finally(() => ownQueries.delete(query));
       },
@@ -51,6 +67,7 @@ export function createJobQueue(database: Database, log: Log): JobQueue {
     async start(kinds) {
       await boss.start();
       for (const { name } of kinds) await boss.createQueue(name);
+      isRunning = true;
     },
 
     async work(kind, run) {
@@ -93,6 +110,7 @@ export function createJobQueue(database: Database, log: Log): JobQueue {
 
     // pg-boss waits for the jobs that it has fetched, but not for one that it is just fetching.
     async stop() {
+      isRunning = false;
       await Promise.all([...workerIds.keys()].map((name) => boss.offWork(name)));
       await Promise.allSettled(ownQueries);
       await setImmediate();
