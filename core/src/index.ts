@@ -22,6 +22,7 @@ export * from './contacts';
 export * from './format';
 export * from './friends';
 export * from './geo';
+export * from './json';
 export * from './maps';
 export * from './palette';
 export * from './run';

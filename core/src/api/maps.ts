@@ -28,7 +28,7 @@ export const mapsApi = {
     summary: 'A map tile as a 512 px PNG, blank outside the area. © OpenStreetMap contributors.',
     access: 'public',
     params: z.object({
-      edition: z.string().max(40),
+      edition: z.string().regex(/^[\w-]{1,40}$/),
       scheme: z.enum(['light', 'dark']),
       z: z.coerce.number<number>().int().min(MIN_TILE_ZOOM).max(MAX_TILE_ZOOM),
       x: tileIndex,

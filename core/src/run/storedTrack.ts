@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from '../api/errors';
 import { formatNumber } from '../format';
+import { hasMoreValuesThan } from '../json';
 import type { Track } from './track';
 
 const VERSION = 1;
@@ -56,12 +57,8 @@ function tooManyPoints(): ApiError {
   return new ApiError('tooLarge', message, { field: 'track' });
 }
 
-/** Counts first, since parsing nothing but brackets takes forty times their size in memory. */
 function parseJson(json: string): unknown {
-  const marks = /[[{,]/g;
-  for (let count = 0; marks.test(json); count++) {
-    if (count > MAX_TRACK_POINTS * MARKS_PER_POINT) throw tooManyPoints();
-  }
+  if (hasMoreValuesThan(json, MAX_TRACK_POINTS * MARKS_PER_POINT)) throw tooManyPoints();
   try {
     return JSON.parse(json);
   } catch {

@@ -11,8 +11,10 @@ const PER_ACCOUNT: Limit = { ...general, name: 'account', points: 1200 };
 const PER_CALLER: Limit = { ...general, name: 'caller', points: 6000 };
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. */
-function callerOf({ ip }: { ip: string | undefined }): string {
-  if (ip === undefined) throw new ApiError('invalid', 'The connection was closed.');
+function callerOf({ ip: given }: { ip: string | undefined }): string {
+  if (given === undefined) throw new ApiError('invalid', 'The connection was closed.');
+  // Some proxies add the port, which would give each connection limits of its own.
+  const ip = given.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$1$2');
   if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();

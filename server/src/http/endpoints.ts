@@ -1,20 +1,24 @@
 import { binary, errorBodySchema, parseOrRefuse, type Route } from '@lamppost/core';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { z } from 'zod';
+import { accountErased, tidyUpIfErased } from '../accounts/erased';
+import { isDatabaseOutage } from '../db/outage';
 import type { Context } from '../platform/context';
-import type { Endpoint, FileReply, Upload } from '../platform/feature';
+import type { Endpoint, FileReply } from '../platform/feature';
 import { admit, type Admission } from './admission';
+import { addBodyParser, readUpload } from './bodies';
 import { tooLarge } from './errors';
 
 const DEFAULT_MAX_BODY_BYTES = 64_000;
 
-async function* readUpload(request: FastifyRequest, maxBytes: number): Upload {
-  let received = 0;
-  // Destroying the request would cut the connection before the refusal is sent.
-  for await (const chunk of request.raw.iterator({ destroyOnReturn: false }) as Upload) {
-    received += chunk.length;
-    if (received > maxBytes) throw tooLarge(maxBytes);
-    yield chunk;
+/** A slow write can outlast its runner's erasure. It then fails, and must leave nothing behind. */
+async function respond(ctx: Context, endpoint: Endpoint, call: Admission): Promise<unknown> {
+  try {
+    return await endpoint.respond(ctx, call as never);
+  } catch (error) {
+    if (!call.viewer || endpoint.route.method === 'GET' || isDatabaseOutage(error)) throw error;
+    const isErased = await tidyUpIfErased(ctx, call.viewer.id).catch(() => false);
+    throw isErased ? accountErased() : error;
   }
 }
 
@@ -42,14 +46,11 @@ export function addEndpoint(
   endpoint: Endpoint,
   tag: string,
 ): void {
-  const { route, respond } = endpoint;
+  const { route } = endpoint;
   const bodyLimit = route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
 
   scope.decorateRequest('admission', null);
-  if (route.body === binary) {
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
-  }
+  addBodyParser(scope, route);
 
   scope.route({
     method: route.method,
@@ -78,12 +79,13 @@ export function addEndpoint(
     },
 
     async handler(request, reply) {
-      const result = await respond(ctx, {
+      const call = {
         params: request.params,
         query: request.query,
         body: route.body === binary ? readUpload(request, bodyLimit) : request.body,
         ...request.getDecorator<Admission>('admission'),
-      } as never);
+      };
+      const result = await respond(ctx, endpoint, call);
 
       reply.header('cache-control', 'no-store');
       if (!route.response) return reply.code(204).send();
