@@ -3,7 +3,7 @@ import { mediaApi } from '@lamppost/core';
 import sharp from 'sharp';
 import type { Client } from '../server/client';
 
-function plainPicture(): Promise<Buffer> {
+export function plainPicture(): Promise<Buffer> {
   const background = `#${randomBytes(3).toString('hex')}`;
   return sharp({ create: { width: 8, height: 10, channels: 3, background } })
     .png()

@@ -1,5 +1,7 @@
+import { execFile } from 'node:child_process';
 import { readdir, readFile } from 'node:fs/promises';
-import { accountsApi, operationsApi, systemClock } from '@lamppost/core';
+import { promisify } from 'node:util';
+import { accountsApi, moderationApi, operationsApi, systemClock } from '@lamppost/core';
 import { createClient } from '@lamppost/dev/server/client';
 import { deleteAccount } from '@lamppost/dev/testing/deletion';
 import { buildServer, deploy } from '@lamppost/dev/testing/deployment';
@@ -52,6 +54,46 @@ test.each([
   ],
 ])('%j stops the start with a line that names it', async (settings, line) => {
   await expect(deployment.start(settings)).rejects.toThrow(line);
+});
+
+test('X-Forwarded-For is believed from the trusted proxy alone, and only its own entry', async () => {
+  const direct = await deployment.start({ TRUSTED_PROXIES: '192.0.2.200' });
+  async function callersCounted(target, addresses) {
+    await deployment.query('delete from rate_limits');
+    for (const address of addresses)
+      await createClient(target, { address }).call(operationsApi.about);
+    return (await deployment.query('select from rate_limits')).length;
+  }
+
+  expect(await callersCounted(server, ['192.0.2.1', '192.0.2.2', undefined])).toBe(3);
+  expect(await callersCounted(direct, ['192.0.2.1', '192.0.2.2, 192.0.2.200', undefined])).toBe(1);
+  expect(await callersCounted(server, ['192.0.2.1, 192.0.2.9', '192.0.2.2, 192.0.2.9'])).toBe(1);
+  expect(await callersCounted(server, ['2001:db8::1', '2001:db8::2', '2001:db8:0:1::1'])).toBe(2);
+  expect(await callersCounted(server, ['192.0.2.1', '::ffff:192.0.2.1', '192.0.2.1:50001'])).toBe(
+    1,
+  );
+  expect(await callersCounted(server, ['2001:db8::1', '[2001:db8::2]:50002'])).toBe(1);
+  await direct.stop();
+});
+
+test('the built operator command grants the moderator role, and names a mistake', async () => {
+  const operator = (...words) =>
+    promisify(execFile)(process.execPath, [packagePath('dist/operator.js'), ...words], {
+      env: { ...process.env, ...deployment.settings },
+    });
+  const { email, send } = await deployment.signUp(server, 'Mo');
+  expect((await send(moderationApi.log)).statusCode).toBe(404);
+
+  await expect(operator('grant-moderator', email.toUpperCase())).resolves.toMatchObject({
+    stdout: expect.stringContaining(
+      `${email} can now sign in at https://lamppost.example/console/`,
+    ),
+  });
+  expect((await send(moderationApi.log)).statusCode).toBe(200);
+  await expect(operator('revoke-moderator', 'nobody@example.com')).rejects.toMatchObject({
+    code: 1,
+    stderr: 'nobody@example.com is not a moderator.\n',
+  });
 });
 
 test('SIGTERM lets a request under way finish', async () => {
