@@ -6,25 +6,18 @@ import {
   NO_VALUE,
   type LiveFigures,
 } from '@lamppost/core';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Stat } from '@/components/ui/Stat';
 import { space } from '@/src/theme';
+import { SensorTiles } from './SensorTiles';
+import { Tile } from './Tile';
 
 const SHORT_SCREEN_PX = 700;
 /** What a long run's figures need between the gutters at their full size. */
 const FULL_WIDTH_PX = 350;
-
-/** Half of a row. Tiles wrap, so a sensor's can come and go. */
-function Tile(stat: ComponentProps<typeof Stat>): ReactNode {
-  return (
-    <View style={styles.tile}>
-      <Stat {...stat} />
-    </View>
-  );
-}
 
 export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
   const { distanceM, movingTimeS, currentPaceSPerKm, avgPaceSPerKm, elevGainM } = figures;
@@ -53,6 +46,7 @@ export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
             value={elevGainM === null ? NO_VALUE : formatNumber(elevGainM)}
             unit="m"
           />
+          <SensorTiles />
         </View>
       </Card>
     </Column>
@@ -62,5 +56,4 @@ export function LiveStats({ figures }: { figures: LiveFigures }): ReactNode {
 const styles = StyleSheet.create({
   lowered: { marginTop: space.gutter },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  tile: { width: '50%', paddingRight: space.sm },
 });

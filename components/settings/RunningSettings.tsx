@@ -1,5 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
+import { SensorRows } from '@/components/sensors/SensorRows';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Section } from '@/components/ui/Section';
@@ -25,6 +26,7 @@ export function RunningSettings(): ReactNode {
           value={update.isPending ? (update.variables.autoPause ?? autoPause) : autoPause}
           onChange={(isOn) => update.mutate({ autoPause: isOn })}
         />
+        <SensorRows />
       </Card>
       <ErrorText error={update.error} />
     </Section>

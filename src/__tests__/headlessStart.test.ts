@@ -41,6 +41,8 @@ test('the production entry, started with no screen, journals the fixes of the op
   await journal.append('run', { fixes: [fixAt(1)] });
   jest.mocked(openDatabaseAsync).mockResolvedValue(database);
   AppState.currentState = 'background';
+  // Android runs no timer in the background.
+  jest.useFakeTimers();
 
   // Nothing is awaited in between: the task has to be there as soon as the bundle has run.
   jest.requireActual('@/index');

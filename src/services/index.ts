@@ -9,10 +9,12 @@ import { onOpportunity } from './opportunities';
 import { createQueryCache } from './queryCache';
 import { createRealtime, type Realtime } from './realtime';
 import { createRunServices, type RunServices } from './runs';
+import { createSensors, type Sensors } from './sensors';
 import { createStationCache, type StationCache } from './stations/stationCache';
 import { createStationWatch, type WatchStations } from './stations/stationWatch';
 
 export interface Services extends Basics, RunServices {
+  sensors: Sensors;
   queryClient: QueryClient;
   realtime: Realtime;
   push: PushGateway;
@@ -30,9 +32,11 @@ export function startServices(devices: Devices): Services {
   const queryClient = createQueryCache(devices, session, storage);
   const realtime = createRealtime(devices, session, api);
   const stationCache = createStationCache(basics);
+  const runs = createRunServices(basics, stationCache);
   const services: Services = {
     ...basics,
-    ...createRunServices(basics, stationCache),
+    ...runs,
+    sensors: createSensors(basics, runs.recorder),
     queryClient,
     realtime,
     push: devices.createPushGateway(realtime.onPush),
