@@ -1,7 +1,10 @@
+import { withoutPasteArtifacts } from './pastedText';
+
 const MAX_FIELD_LENGTH = 1000;
 
-const BETWEEN_ADDRESSES = /[\s<>()[\]",;:?]+/;
-const ADDRESS = /^'?([^@]+@(?:[^@.]+\.)+[^@.']+)['.]?$/;
+const ADDRESS =
+  /[\p{L}\p{N}_][\p{L}\p{M}\p{N}.#$%&'*+=^_~-]*@[\p{L}\p{M}\p{N}-]+(?:\.[\p{L}\p{M}\p{N}-]+)+/gu;
+const AT_SIGN = /\s*(?:@|[([]at[)\]])\s*/g;
 const GMAIL = /^(.+)@(?:gmail|googlemail)\.com$/;
 
 /** The key of a tidy address. Gmail ignores dots and plus tags, which other providers may not. */
@@ -10,15 +13,22 @@ export function mailboxKey(address: string): string {
   return name ? `${name.replace(/\+.*|\./g, '')}@gmail.com` : address;
 }
 
+/** Keyboards add a space after a dot. Among other words, though, a dot may end one of those. */
+function withDotsClosedUp(field: string): string {
+  const closed = field.replace(/ ?\. ?/g, '.');
+  return /^[^\s@]+@[^\s@]+$/.test(closed) ? closed : field;
+}
+
 /** The mailboxes that an e-mail field names, each in the one spelling under which it is matched. */
 export function emailMatchKeys(typed: string): string[] {
-  const words = typed
-    .slice(0, MAX_FIELD_LENGTH)
-    .normalize('NFKC')
+  const field = withoutPasteArtifacts(typed.slice(0, MAX_FIELD_LENGTH))
+    // What Turkish, Chinese and self-correcting keyboards make of I, the dot and the apostrophe.
+    .replaceAll('İ', 'I')
+    .replaceAll('。', '.')
+    .replaceAll('’', "'")
     .toLowerCase()
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s*(?:@|%40)\s*/g, '@')
-    .split(BETWEEN_ADDRESSES);
-  const keys = words.flatMap((word) => ADDRESS.exec(word)?.[1] ?? []).map(mailboxKey);
-  return [...new Set(keys)];
+    .replace(AT_SIGN, '@')
+    .trim();
+  const addresses = withDotsClosedUp(field).match(ADDRESS) ?? [];
+  return [...new Set(addresses.map(mailboxKey))];
 }

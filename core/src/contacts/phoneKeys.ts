@@ -1,4 +1,11 @@
-import { knownReading, readingsOf, type DialingHome, type Reading } from './phoneReadings';
+import {
+  internationalReadings,
+  isMobile,
+  knownReading,
+  readingsOf,
+  type DialingHome,
+  type Reading,
+} from './phoneReadings';
 import { numberStretches, toDialed, type Dialed } from './phoneText';
 
 export type { DialingHome };
@@ -13,53 +20,62 @@ const SERVICE_TYPES: Reading['type'][] = [
   'VOICEMAIL',
 ];
 
-const SEPARATORS_CLEAREST_FIRST = [/(?=\+)/, / \/ /, /\//];
+const GAP_AFTER_DIGIT = /(?<=\d)[ /-]/g;
+const MAX_NUMBER_LENGTH = 30;
+const MIN_INTERNATIONAL_DIGITS = 10;
 const FULL_NATIONAL_NUMBER = /^[1-9]\d{7,}$/;
-const ONE_DIGIT_REPEATED = /^(\d)\1+$/;
+const PLACEHOLDER = /^(?:(\d)\1+|12345678(?:90?)?)$/;
 
 /** New ranges open faster than phones update their apps, so a number of the right shape counts. */
 function looksLikeNewRange({ phone }: Reading): boolean {
   const digits = phone.nationalNumber;
-  return (
-    phone.isPossible() && FULL_NATIONAL_NUMBER.test(digits) && !ONE_DIGIT_REPEATED.test(digits)
-  );
+  return phone.isPossible() && FULL_NATIONAL_NUMBER.test(digits) && !PLACEHOLDER.test(digits);
 }
 
 /**
- * A foreign mobile that has lost its plus can pass for a long landline, and one saved with 00 for
- * another number behind a carrier's exit code. Such digits get both keys.
+ * A foreign mobile that has lost its plus can pass for a landline or a new range, and one saved
+ * with 00 for another number behind a carrier's exit code. Such digits get both keys.
  */
-function mobilesInDisguise({ type }: Reading, dialed: Dialed, home: DialingHome): Reading[] {
-  const { digits, hasPlus } = dialed;
-  const isBareLandline = type === 'FIXED_LINE' && !digits.startsWith('0');
-  if (hasPlus || !(isBareLandline || digits.startsWith('00'))) return [];
-  return [...readingsOf(dialed, home)].filter((other) => other.type?.endsWith('MOBILE'));
+function mobilesInDisguise({ digits, hasPlus }: Dialed, known?: Reading): Reading[] {
+  if (hasPlus || digits.length < MIN_INTERNATIONAL_DIGITS) return [];
+  const isBareLandline = known?.type === 'FIXED_LINE' && known.phone.nationalNumber === digits;
+  const mayBeForeign = !known || isBareLandline || digits.startsWith('00');
+  return mayBeForeign ? internationalReadings(digits).filter(isMobile) : [];
 }
 
-function twoNumbersSideBySide(stretch: string, home: DialingHome): Reading[] | undefined {
-  for (const { index } of stretch.matchAll(/ +/g)) {
+/** Undefined unless the whole stretch is made of known numbers, and of at most so many. */
+function sideBySide(stretch: string, home: DialingHome, most = MAX_KEYS): Reading[] | undefined {
+  if (most < 2) return undefined;
+  for (const { index } of stretch.slice(0, MAX_NUMBER_LENGTH).matchAll(GAP_AFTER_DIGIT)) {
     const first = knownReading(toDialed(stretch.slice(0, index)), home);
-    const second = first && knownReading(toDialed(stretch.slice(index)), home);
-    if (second) return [first, second];
+    if (!first) continue;
+    const last = knownReading(toDialed(stretch.slice(index)), home);
+    const rest = last ? [last] : sideBySide(stretch.slice(index), home, most - 1);
+    if (rest) return [first, ...rest];
   }
   return undefined;
+}
+
+function separatedBy(separator: RegExp, stretch: string, home: DialingHome): Reading[] | undefined {
+  const parts = stretch.split(separator);
+  const numbers = parts.length > 1 ? parts.flatMap((part) => numbersIn(part, home)) : [];
+  return numbers.length > 0 ? numbers : undefined;
 }
 
 /** A slash or a space may stand inside a number or between two, so the whole is tried first. */
 function numbersIn(stretch: string, home: DialingHome): Reading[] {
   const dialed = toDialed(stretch);
   const whole = knownReading(dialed, home);
-  if (whole) return [whole, ...mobilesInDisguise(whole, dialed, home)];
-
-  for (const separator of SEPARATORS_CLEAREST_FIRST) {
-    const parts = stretch.split(separator);
-    const several = parts.length > 1 ? parts.flatMap((part) => numbersIn(part, home)) : [];
-    if (several.length > 0) return several;
-  }
+  if (whole) return [whole, ...mobilesInDisguise(dialed, whole)];
 
   return (
-    twoNumbersSideBySide(stretch, home) ??
-    [...readingsOf(dialed, home)].filter(looksLikeNewRange).slice(0, 1)
+    separatedBy(/(?=\+)/, stretch, home) ??
+    separatedBy(/ \/ /, stretch, home) ??
+    sideBySide(stretch, home) ??
+    separatedBy(/\//, stretch, home) ?? [
+      ...[...readingsOf(dialed, home)].filter(looksLikeNewRange).slice(0, 1),
+      ...mobilesInDisguise(dialed),
+    ]
   );
 }
 

@@ -13,6 +13,15 @@ test.each([
   ['Mia.Kaiser+run.club@googlemail.com', ['miakaiser@gmail.com']],
   ['mia.kaiser+run@example.com', ['mia.kaiser+run@example.com']],
   ['mia@example.com; jon@example.com', ['mia@example.com', 'jon@example.com']],
+  ['mia@example.com/jon@example.com', ['mia@example.com', 'jon@example.com']],
+  ['mia@example.com. jon@example.com', ['mia@example.com', 'jon@example.com']],
+  ['mia@example。com、jon@example.com。', ['mia@example.com', 'jon@example.com']],
+  ['mia. kaiser@example. com', ['mia.kaiser@example.com']],
+  ['mia.o’neil@example.com', ["mia.o'neil@example.com"]],
+  ['İPEK@example.com', ['ipek@example.com']],
+  ['mailto:%20mia%2Brun@gmail.com', ['mia@gmail.com']],
+  ['mia (at) example.com', ['mia@example.com']],
+  ['миа@пример.рф', ['миа@пример.рф']],
   ['@mia.runs', []],
   ['mia@example', []],
   ['', []],
@@ -42,6 +51,13 @@ test('however an address is saved, it gives the key of the account that has it',
     (text) => `mailto:${text}`,
     (text) => `Mia K. <${text}>`,
     (text) => `${text} (work)`,
+    (text) => `Mia &lt;${text}&gt;`,
+    (text) => `📧${text}...`,
+    ...['«»', '“”', '‘’', '「」'].map(
+      ([open, close]) =>
+        (text) =>
+          open + text + close,
+    ),
   );
   fc.assert(
     fc.property(address, spelling, (text, spell) => {
