@@ -1,5 +1,5 @@
 import { characterCount } from '../text';
-import { foldForSearch } from './searchText';
+import { foldForSearch, withDigraphs } from './searchText';
 
 // Names and queries reach PostgreSQL as finished tsvector and tsquery literals. Its own parser,
 // like pg_trgm, goes by the database's locale, and may not know a script's letters.
@@ -7,8 +7,9 @@ import { foldForSearch } from './searchText';
 const PUNCTUATION = /[\p{Pd}\p{Ps}\p{Pe}\p{Pi}\p{Pf}.,:;!?'"`@/·・]/gu;
 /** Any other sign, such as % or an emoji, is a word by itself. */
 const WORD = /[\p{L}\p{M}\p{N}]+|\S/gu;
-const UNSPACED_SCRIPT =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/gu;
+/** Any letter of a script without spaces, a Korean syllable, or what follows the Arabic article. */
+const INNER_WORD_START =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\u1100-\u1112]|(?<=^\u0627\u0644)./gu;
 
 const MIN_LETTERS_FOR_TYPO = 4;
 const MIN_LETTERS_FOR_TYPO_IN_PREFIX = 6;
@@ -26,9 +27,15 @@ function withOneLetterDropped(word: string): string[] {
   return [...new Set(letters.map((_, at) => letters.filter((_, other) => other !== at).join('')))];
 }
 
-/** Where a script has no spaces, a word may begin at any letter. */
 function innerWordsOf(word: string): string[] {
-  return Array.from(word.matchAll(UNSPACED_SCRIPT), ({ index }) => word.slice(index));
+  return Array.from(word.matchAll(INNER_WORD_START), ({ index }) => word.slice(index));
+}
+
+/** "De Luca" typed as one word, or a family name put first, as in Chinese. */
+function runTogether(words: string[]): string[] {
+  const runs = words.flatMap((_, at) => [words.slice(at, at + 2), words.slice(at, at + 3)]);
+  const swapped = words.length === 2 ? [[...words].reverse()] : [];
+  return [...runs, ...swapped].filter((run) => run.length > 1).map((run) => run.join(''));
 }
 
 /** The tsvector by which a name is found. */
@@ -36,9 +43,12 @@ export function searchKeysOf(name: string): string {
   const folded = foldForSearch(name);
   const words = wordsOf(folded);
   const unpunctuated = folded.split(' ').map((part) => wordsOf(part).join(''));
+  const respelled = wordsOf(foldForSearch(withDigraphs(name)));
   const keys = [
-    ...[...words, ...unpunctuated, ...words.flatMap(innerWordsOf)].filter(Boolean).map(wordKey),
-    ...words.flatMap(withOneLetterDropped).map(typoKey),
+    ...[...words, ...respelled, ...unpunctuated, ...words.flatMap(innerWordsOf)]
+      .filter(Boolean)
+      .map(wordKey),
+    ...[...words.flatMap(withOneLetterDropped), ...runTogether(words)].map(typoKey),
   ];
   return [...new Set(keys)].join(' ');
 }
@@ -49,7 +59,8 @@ function nearKeysOf(word: string): string {
   const keys = [
     prefixKey(word),
     ...shortened.map(mayBeUnfinished ? prefixKey : wordKey),
-    ...[word, ...shortened].map(typoKey),
+    typoKey(word) + (mayBeUnfinished ? ':*' : ''),
+    ...shortened.map(typoKey),
   ];
   return `(${keys.join(' | ')})`;
 }
@@ -66,5 +77,10 @@ export function nameQueriesOf(typed: string): NameQueries | null {
   const words = [...new Set(wordsOf(foldForSearch(typed)))];
   if (words.length === 0) return null;
   const everyWord = (keyOf: (word: string) => string): string => words.map(keyOf).join(' & ');
-  return { whole: everyWord(wordKey), begun: everyWord(prefixKey), near: everyWord(nearKeysOf) };
+  const asOneWord = words.length > 1 ? ` | ${prefixKey(words.join(''))}` : '';
+  return {
+    whole: everyWord(wordKey),
+    begun: everyWord(prefixKey),
+    near: everyWord(nearKeysOf) + asOneWord,
+  };
 }

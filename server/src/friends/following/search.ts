@@ -44,16 +44,15 @@ const findByName = statement<{ viewerId: string } & NameQueries, Found>(
     limit ${sql.raw(String(MOST_RESULTS + 1))}`,
 );
 
-function distanceOf({ person, followedBy }: Found): number {
+/** Among strangers, a guess at a typo comes last, whoever follows that runner. */
+function distanceOf({ person, followedBy, fit }: Found): number {
   if (person.outgoing === 'following') return 0;
   if (person.outgoing !== 'none' || person.incoming !== 'none') return 1;
-  return followedBy ? 2 : 3;
+  return (fit === 'near' ? 4 : 2) + Number(!followedBy);
 }
 
-/** Names as typed come before guesses at a typo. Within each, closer runners come first. */
 function byRank(one: Found, other: Found): number {
   return (
-    Number(one.fit === 'near') - Number(other.fit === 'near') ||
     distanceOf(one) - distanceOf(other) ||
     FIT[one.fit] - FIT[other.fit] ||
     one.person.displayName.localeCompare(other.person.displayName)

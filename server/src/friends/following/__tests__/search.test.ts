@@ -10,6 +10,7 @@ const FOUND_BY = {
     'Zoe\u0308',
     'buch',
     'buechel',
+    'buech',
     '  büchel   z ',
     '@zoe',
     'ｚｏｅ',
@@ -24,6 +25,7 @@ const FOUND_BY = {
     'batliner-h',
     'batlinerhohenberg',
     'maxximil',
+    'maxmil',
     'Maximilliane Batlinner',
   ],
   'Seán O’Brien': ["o'brien", 'obrien', 'brien'],
@@ -31,7 +33,12 @@ const FOUND_BY = {
   'Οδυσσέας Νίκου': ['ΟΔΥΣ', 'οδυσσεας', 'νικου'],
   田中太郎: ['田中', '太郎', '田中 太郎'],
   サクラ: ['さくら', 'ｻｸﾗ'],
-  김민준: ['김', '민준'],
+  김민준: ['김', '민준', '김미', '김ㅁ'],
+  '伟 王': ['王伟', '伟王'],
+  'Jan van der Berg': ['vanderberg', 'jan vander berg'],
+  'Annemarie DeLuca': ['anne-marie', 'de luca'],
+  'عبد الله الحربي': ['عبدالله', 'حربي'],
+  'שָׂרָה כהן': ['שרה', 'כהנ'],
   'أَحْمَد علي': ['احمد', 'على'],
   'प्रिया नायर': ['प्रि', 'नायर'],
   '100% Trail': ['%', '100%'],
@@ -118,6 +125,14 @@ test('puts connected runners before any number of namesakes', async () => {
   const { items, hasMore } = await search('anna');
   expect(items.slice(0, 2).map(({ id }) => id)).toEqual([followed.id, follower.id]);
   expect([new Set(items.map(({ id }) => id)).size, hasMore]).toEqual([20, true]);
+});
+
+test('a friend with a typo comes before a stranger as typed, and that one before other guesses', async () => {
+  const [friend] = await Promise.all(
+    ['Philip Friend', 'Philipp Stranger', 'Philip Guess'].map((name) => server.signUp(name)),
+  );
+  await follow(viewer, friend);
+  expect(await namesFor('philipp')).toEqual(['Philip Friend', 'Philipp Stranger', 'Philip Guess']);
 });
 
 test('“Followed by” names and counts only listed runners whom the viewer follows', async () => {
