@@ -36,12 +36,17 @@ const SHUT_OUT = {
       where link.muter_id = ${viewerId} and ${runnerVisible(viewerId)}
         and ${newestFirst('muted_id', { boundAt, boundId })}`,
   ),
-  // A runner who blocks back stays in this list, since dropping out would give that away.
+  // A runner who blocks back stays in this list, since dropping out would give that away. One who
+  // blocked first stays out of it, like an account that is gone.
   blocked: statement<Values, ListRow<Runner>>(
     ({ viewerId, boundAt, boundId }) => sql`
       select ${runnerJson()} as person, link.created_at as since
       from blocks link join users on users.id = link.blocked_id
-      where link.blocker_id = ${viewerId} and users.present
+      where link.blocker_id = ${viewerId} and users.present and not exists (
+          select from blocks theirs
+          where theirs.blocker_id = users.id and theirs.blocked_id = ${viewerId}
+            and theirs.created_at < link.created_at
+        )
         and ${newestFirst('blocked_id', { boundAt, boundId })}`,
   ),
 };

@@ -111,10 +111,14 @@ test('a block ends both follows, hides both runners, and gives nothing back when
   expect(await tapFollow(jon, nora)).toBe('following');
 });
 
-test('when two block each other, both must lift theirs', async () => {
-  await Promise.all([act(nora, 'block', jon), act(jon, 'block', nora)]);
+test('when two block each other, neither list tells of it, and both must lift theirs', async () => {
+  await act(nora, 'block', jon);
+  server.clock.advance(1000);
+  await act(jon, 'block', nora);
   expect(await namesIn(nora, 'blocked')).toEqual(['Jon']);
+  expect(await namesIn(jon, 'blocked')).toEqual([]);
   await act(nora, 'unblock', jon);
+  expect(await namesIn(jon, 'blocked')).toEqual(['Nora']);
   await expect(tapFollow(nora, jon)).rejects.toMatchObject(gone);
   await act(jon, 'unblock', nora);
   expect(await tapFollow(nora, jon)).toBe('following');
