@@ -23,13 +23,17 @@ function standing(viewer: RunnerId): SQL {
   return sql`
     from notifications n
       left join users on users.id = n.actor_id left join comments on comments.id = n.comment_id
-    where n.user_id = ${viewer} and (n.actor_id is null or ${runnerVisible(viewer)} and case n.kind
+    where n.user_id = ${viewer} and (n.actor_id is null or ${runnerVisible(viewer)}) and case n.kind
+      when 'identifierTaken' then true
+      when 'numberExpiring' then (
+        select remind_at is null from identifiers where user_id = ${viewer} and kind = 'phone'
+      )
       when 'follow' then ${isFollowing(actor, viewer)}
       when 'request' then ${followState(actor, viewer)} <> 'none'
       when 'approval' then ${isFollowing(viewer, actor)}
       when 'cheer' then (select true from cheers where run_id = n.run_id and user_id = n.actor_id)
       when 'comment' then ${commentVisible(viewer)}
-    end)`;
+    end`;
 }
 
 function isUnread(viewer: RunnerId): SQL {

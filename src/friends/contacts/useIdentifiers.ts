@@ -74,6 +74,7 @@ export function useIdentifierRemoval(
         IDENTIFIERS_KEY,
         await api.call(identifiersApi.remove, { params: { kind } }),
       );
+      void queryClient.invalidateQueries({ queryKey: ['inbox'] });
       onRemoved();
     },
     onError: showFailure,

@@ -41,6 +41,7 @@ export function useVerification({ kind, ...claim }: Claim): UseMutationResult<vo
         IDENTIFIERS_KEY,
         await api.call(identifiersApi.verify, { params: { kind }, body }),
       );
+      void queryClient.invalidateQueries({ queryKey: ['inbox'] });
       // Local numbers in the book can now be read, and friends who know this one can be found.
       void contactSync.check();
     },

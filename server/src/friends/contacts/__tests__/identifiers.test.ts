@@ -1,4 +1,10 @@
-import { accountsApi, DAY_MS, identifiersApi, operationsApi } from '@lamppost/core';
+import {
+  accountsApi,
+  DAY_MS,
+  identifiersApi,
+  notificationsApi,
+  operationsApi,
+} from '@lamppost/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from '../../../../../dev/testing/testServer';
 import {
@@ -81,7 +87,8 @@ describe('the latest to verify', () => {
       await addIdentifier(server, jon, value);
       expect(await found(await server.signUp('Nora'), [value])).toEqual(['Jon']);
       expect(await valuesOf(mia)).toEqual([mia.email]);
-      expect(await noticesOf(mia)).toEqual(['identifierTaken']);
+      const { items } = await mia.call(notificationsApi.inbox, { query: {} });
+      expect(items).toMatchObject([{ kind: 'identifierTaken' }]);
     },
   );
 
@@ -191,8 +198,8 @@ test('a number stops matching after a year and a reminder, until it is confirmed
   const [nora, mia] = [await server.signUp('Nora'), await runnerWithNumber('Mia')];
   async function afterDays(days) {
     await server.skip(days * DAY_MS);
-    await mia.call(accountsApi.me);
-    return [await found(nora, [mia.number]), await noticesOf(mia)];
+    const { items } = await mia.call(notificationsApi.inbox, { query: {} });
+    return [await found(nora, [mia.number]), items.map(({ kind }) => kind)];
   }
   await afterDays(167);
   expect(await afterDays(167)).toEqual([['Mia'], []]);
@@ -200,5 +207,5 @@ test('a number stops matching after a year and a reminder, until it is confirmed
   expect(await afterDays(30)).toEqual([[], ['numberExpiring']]);
 
   await addIdentifier(server, mia, mia.number);
-  expect(await found(nora, [mia.number])).toEqual(['Mia']);
+  expect(await afterDays(0)).toEqual([['Mia'], []]);
 });
