@@ -86,10 +86,12 @@ export async function checkBook(
   // The order then holds until the next check, so that a row stays put when Follow is tapped.
   matches.sort((one, other) => RANK[one.person.outgoing] - RANK[other.person.outgoing]);
 
+  // One address can find two accounts: one signs in with it, and the other has added it.
+  const finds = new Map(matches.flatMap((match) => match.finds).map((find) => [find.hash, find]));
   const result = {
     checkedAt: devices.clock.now(),
     contactCount: book.length,
-    finds: matches.flatMap(({ finds }) => finds),
+    finds: [...finds.values()],
     backlog: answer.backlog && toBacklog(answer.backlog, entries),
   };
   return { result, matches };

@@ -144,6 +144,17 @@ test('only a friend who joins later is new, across checks, until seen', async ()
   expect(await newIds()).toEqual([]);
 });
 
+test('an address that finds two accounts is kept once, since the server refuses repeats', async () => {
+  const { server, sync, connect } = await startPhone();
+  server.runners = { mia: ['mia@example.com'], miaAgain: ['mia@example.com'] };
+  await connect();
+  expect(sync.state.getState().connection.last.finds).toHaveLength(1);
+  expect((await sync.matches()).matches).toMatchObject([
+    { person: { id: 'mia' }, finds: [{ savedAs: 'Mia' }] },
+    { person: { id: 'miaAgain' }, finds: [{ savedAs: 'Mia' }] },
+  ]);
+});
+
 test('a long book is read in slices, and cancelling sends nothing', async () => {
   const { server, sync, connect, reopenAfter } = await startPhone(madeUpContacts(1000));
   const steps = new Set();
