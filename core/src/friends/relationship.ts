@@ -36,6 +36,9 @@ const EFFECTS: Record<
   unblock: () => ({}),
 };
 
+const gain = (before: FollowState, after: FollowState): number =>
+  Number(after === 'following') - Number(before === 'following');
+
 /**
  * A person or a profile once the viewer has acted on them. `answer` is the server's, to a follow.
  * Applying it to data that shows the action already changes nothing.
@@ -46,12 +49,26 @@ export function afterAction(
   answer?: FollowState,
 ): Known {
   const after = { ...person, ...EFFECTS[action](person, answer) };
-  if (person.followerCount === undefined) return after;
-  const isFollowed = after.outgoing === 'following';
+  if (person.followerCount === undefined || person.followingCount === undefined) return after;
   return {
     ...after,
-    followerCount:
-      person.followerCount + Number(isFollowed) - Number(person.outgoing === 'following'),
-    showsLists: isFollowed || !person.approvesFollowers,
+    followerCount: person.followerCount + gain(person.outgoing, after.outgoing),
+    followingCount: person.followingCount + gain(person.incoming, after.incoming),
+    showsLists: after.outgoing === 'following' || !person.approvesFollowers,
+  };
+}
+
+/** The viewer's own profile once they have acted on a person. Applied twice, it counts twice. */
+export function ownProfileAfter(
+  own: RunnerProfile,
+  person: Person,
+  action: RelationshipAction,
+  answer?: FollowState,
+): RunnerProfile {
+  const after = afterAction(person, action, answer);
+  return {
+    ...own,
+    followerCount: Math.max(0, own.followerCount + gain(person.incoming, after.incoming)),
+    followingCount: Math.max(0, own.followingCount + gain(person.outgoing, after.outgoing)),
   };
 }

@@ -1,15 +1,19 @@
 import {
   afterAction,
+  ownProfileAfter,
   type FollowState,
   type Person,
   type RelationshipAction,
+  type Runner,
+  type RunnerProfile,
 } from '@lamppost/core';
 import { partialMatchKey, replaceEqualDeep, type QueryKey } from '@tanstack/react-query';
 import { runnerKeys } from './keys';
 
 export interface Change {
   viewerId: string;
-  runnerId: string;
+  /** As they showed when they were tapped. */
+  runner: Runner | Person;
   action: RelationshipAction;
   answer?: FollowState;
 }
@@ -37,7 +41,7 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
 export function applyChange<Data>(queryKey: QueryKey, data: Data, change: Change): Data {
   const list = listThatLosesRunner(change);
   const losesRunner = list !== null && partialMatchKey(queryKey, list);
-  const isRunner = (value: unknown): boolean => isRecord(value) && value.id === change.runnerId;
+  const isRunner = (value: unknown): boolean => isRecord(value) && value.id === change.runner.id;
   const isTheirRow = (row: unknown): boolean =>
     isRecord(row) && [row, ...Object.values(row)].some(isRunner);
 
@@ -50,4 +54,11 @@ export function applyChange<Data>(queryKey: QueryKey, data: Data, change: Change
     return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, visit(part)]));
   }
   return replaceEqualDeep(data, visit(data) as Data);
+}
+
+export function applyToOwnProfile(
+  own: RunnerProfile,
+  { runner, action, answer }: Change,
+): RunnerProfile {
+  return 'outgoing' in runner ? ownProfileAfter(own, runner, action, answer) : own;
 }

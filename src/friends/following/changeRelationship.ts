@@ -1,8 +1,9 @@
-import { followingApi, type FollowState } from '@lamppost/core';
+import { followingApi, type FollowState, type RunnerProfile } from '@lamppost/core';
 import { MutationObserver, type Query, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '@/src/services/api';
-import { applyChange, type Change } from './applyChange';
-import { SOCIAL_TOPICS } from './keys';
+import { patchQueries } from '@/src/services/patchQueries';
+import { applyChange, applyToOwnProfile, type Change } from './applyChange';
+import { runnerKeys, SOCIAL_TOPICS } from './keys';
 
 export const CHANGES_KEY = ['relationship'];
 
@@ -17,24 +18,21 @@ export function refreshSocialData(queryClient: QueryClient): void {
 
 async function send(
   api: Api,
-  { viewerId: asAccount, runnerId, action }: Change,
+  { viewerId: asAccount, runner: { id }, action }: Change,
 ): Promise<FollowState | undefined> {
-  if (action !== 'follow')
-    return api.call(followingApi[action], { params: { id: runnerId }, asAccount });
-  return (await api.call(followingApi.follow, { body: { runnerId }, asAccount })).outgoing;
+  if (action !== 'follow') return api.call(followingApi[action], { params: { id }, asAccount });
+  return (await api.call(followingApi.follow, { body: { runnerId: id }, asAccount })).outgoing;
 }
 
 function confirm(queryClient: QueryClient, change: Change): void {
-  for (const query of queryClient.getQueryCache().findAll({ predicate: isSocial })) {
-    const patch = (): void => {
-      const data = applyChange(query.queryKey, query.state.data, change);
-      if (data !== query.state.data) query.setState({ data });
-    };
-    patch();
-    // An answer that is on its way may be older than the change.
-    if (query.state.fetchStatus === 'fetching') query.promise?.then(patch, () => undefined);
-    query.invalidate();
-  }
+  patchQueries(queryClient, { predicate: isSocial }, (data, queryKey) =>
+    applyChange(queryKey, data, change),
+  );
+  queryClient.setQueryData<RunnerProfile>(
+    runnerKeys.profile(change.viewerId),
+    (own) => own && applyToOwnProfile(own, change),
+  );
+  void queryClient.invalidateQueries({ predicate: isSocial, refetchType: 'none' });
   void queryClient.invalidateQueries({
     predicate: (query) => isSocial(query) && !KEPT_IN_PLACE.includes(query.queryKey[1]),
   });
@@ -51,7 +49,7 @@ export async function changeRelationship(
 ): Promise<void> {
   await new MutationObserver(queryClient, {
     mutationKey: CHANGES_KEY,
-    scope: { id: `relationship ${change.runnerId}` },
+    scope: { id: `relationship ${change.runner.id}` },
     mutationFn: (sent: Change) => send(api, sent),
     onSuccess: (answer) => confirm(queryClient, { ...change, answer }),
     // The runner may be gone, or only the answer may have been lost.

@@ -4,8 +4,9 @@ import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { useServices } from '@/src/hooks/useServices';
 import { KEPT_OFFLINE } from '@/src/services/queryCache';
 import { useAccount } from '@/src/store/accountStore';
+import { applyChange, applyToOwnProfile } from './applyChange';
 import { runnerKeys } from './keys';
-import { usePendingChanges } from './usePendingChanges';
+import { useUnconfirmedChanges } from './usePendingChanges';
 
 interface ProfileQuery {
   data: RunnerProfile | undefined;
@@ -27,5 +28,10 @@ export function useProfile(id: string): ProfileQuery {
     staleTime: 0,
   });
   useRefetchOnReturn(refetch);
-  return { data: usePendingChanges(data), error, refetch };
+  const shown = useUnconfirmedChanges().reduce(
+    (profile, change) =>
+      profile && (isOwn ? applyToOwnProfile(profile, change) : applyChange([], profile, change)),
+    data,
+  );
+  return { data: shown, error, refetch };
 }

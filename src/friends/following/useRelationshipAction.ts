@@ -50,14 +50,12 @@ export function useRelationshipAction(
   return async (action) => {
     const question = questionBefore(action, runner);
     if (question && !(await askFirst(question))) return false;
-    changeRelationship(api, queryClient, { viewerId, runnerId: runner.id, action }).catch(
-      (error: unknown) => {
-        const verb = action === 'removeFollower' ? 'remove' : action;
-        showFailure(
-          new ApiError('internal', `Couldn’t ${verb} ${runner.displayName}. ${messageOf(error)}`),
-        );
-      },
-    );
+    changeRelationship(api, queryClient, { viewerId, runner, action }).catch((error: unknown) => {
+      const verb = action === 'removeFollower' ? 'remove' : action;
+      showFailure(
+        new ApiError('internal', `Couldn’t ${verb} ${runner.displayName}. ${messageOf(error)}`),
+      );
+    });
     return true;
   };
 }

@@ -1,6 +1,6 @@
 import { unreachable } from '@lamppost/core';
 import { QueryClient } from '@tanstack/react-query';
-import { applyChange } from '../applyChange';
+import { applyChange, applyToOwnProfile } from '../applyChange';
 import { changeRelationship } from '../changeRelationship';
 import { runnerKeys } from '../keys';
 
@@ -11,9 +11,10 @@ const jon = {
   outgoing: 'none',
   incoming: 'following',
 };
-const profile = { ...jon, followerCount: 3, showsLists: true };
+const profile = { ...jon, followerCount: 3, followingCount: 5, showsLists: true };
+const own = { id: 'me', followerCount: 10, followingCount: 20 };
 const pagesOf = (...items) => ({ pages: [{ items, nextCursor: null }], pageParams: [null] });
-const onJon = (action) => ({ viewerId: 'me', runnerId: 'jon', action });
+const onJon = (action) => ({ viewerId: 'me', runner: jon, action });
 
 let queryClient;
 beforeEach(() => {
@@ -39,6 +40,28 @@ test.each([
   ['block', ['inbox'], { id: 'notification', actor: { id: 'ada' } }, 1],
 ])('%s leaves the right rows in %j', (action, queryKey, row, left) => {
   expect(applyChange(queryKey, pagesOf(row), onJon(action)).pages[0].items).toHaveLength(left);
+});
+
+test.each([
+  ['follow', {}, [10, 21]],
+  ['follow', { approvesFollowers: true }, [10, 20]],
+  ['unfollow', { outgoing: 'following' }, [10, 19]],
+  ['unfollow', { outgoing: 'requested' }, [10, 20]],
+  ['approve', { incoming: 'requested' }, [11, 20]],
+  ['decline', { incoming: 'requested' }, [10, 20]],
+  ['removeFollower', {}, [9, 20]],
+  ['block', { outgoing: 'following' }, [9, 19]],
+])('%s on %j moves one’s own counts to %j', (action, state, counts) => {
+  const after = applyToOwnProfile(own, { action, runner: { ...jon, ...state } });
+  expect([after.followerCount, after.followingCount]).toEqual(counts);
+});
+
+test('a removal counts once on both profiles', async () => {
+  queryClient.setQueryData(runnerKeys.profile('me'), own);
+  queryClient.setQueryData(runnerKeys.profile('jon'), profile);
+  await tap('removeFollower', async () => undefined);
+  expect(queryClient.getQueryData(runnerKeys.profile('me')).followerCount).toBe(9);
+  expect(queryClient.getQueryData(runnerKeys.profile('jon')).followingCount).toBe(4);
 });
 
 test('the server’s answer overrules the guess, wherever the runner shows', async () => {
