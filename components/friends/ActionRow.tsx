@@ -3,7 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { RunnerRow } from '@/components/ui/RunnerRow';
+import { openProfile, RunnerRow } from '@/components/ui/RunnerRow';
+import { useAccount } from '@/src/store/accountStore';
 import { space } from '@/src/theme';
 
 const WIDTH_FOR_BUTTON = 310;
@@ -20,11 +21,14 @@ interface ActionRowProps {
 export function ActionRow({ runner, detail, button, cross }: ActionRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const fitsBeside = width / fontScale >= (cross ? WIDTH_FOR_BUTTON_AND_CROSS : WIDTH_FOR_BUTTON);
+  // Onboarding shows matches too, but no profile opens before it is done.
+  const opensProfile = useAccount().standing === 'active';
   return (
     <View role="group" aria-label={runner.displayName}>
       <RunnerRow
         runner={runner}
         detail={detail}
+        onPress={opensProfile ? () => openProfile(runner.id) : undefined}
         trailing={
           <View style={styles.beside}>
             {fitsBeside && button}

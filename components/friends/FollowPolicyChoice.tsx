@@ -1,7 +1,6 @@
 import type { FollowPolicy } from '@lamppost/core';
 import type { ReactNode } from 'react';
 import { ChoiceGroup, type Choice } from '@/components/ui/ChoiceGroup';
-import { useFollowPolicy } from '@/src/friends/following/useFollowPolicy';
 
 const CHOICES: Choice<FollowPolicy>[] = [
   {
@@ -16,9 +15,11 @@ const CHOICES: Choice<FollowPolicy>[] = [
   },
 ];
 
-export function FollowPolicyChoice(): ReactNode {
-  const [policy, setPolicy] = useFollowPolicy();
-  return (
-    <ChoiceGroup label="Who can follow you" choices={CHOICES} value={policy} onChange={setPolicy} />
-  );
+interface FollowPolicyChoiceProps {
+  value: FollowPolicy | null;
+  onChange: (policy: FollowPolicy) => void;
+}
+
+export function FollowPolicyChoice(choice: FollowPolicyChoiceProps): ReactNode {
+  return <ChoiceGroup label="Who can follow you" choices={CHOICES} {...choice} />;
 }

@@ -1,18 +1,29 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AudienceChoice } from '@/components/contacts/identifiers/AudienceChoice';
 import { FollowPolicyChoice } from '@/components/friends/FollowPolicyChoice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useAccountUpdate } from '@/src/account/useAccountChanges';
 import { useAudienceChange } from '@/src/friends/contacts/useIdentifiers';
 import { useAccount } from '@/src/store/accountStore';
+import { showFailure } from '@/src/store/toastStore';
 import type { StepProps } from './step';
 
 export function PrivacyStep({ onBack, onDone, audience, onAudience }: StepProps): ReactNode {
-  const { followPolicy } = useAccount();
-  const change = useAudienceChange();
+  const [followPolicy, setFollowPolicy] = useState(useAccount().followPolicy);
+  const audienceChange = useAudienceChange();
+  const accountUpdate = useAccountUpdate();
   const isAnswered = audience !== null && followPolicy !== null;
+
+  // The policy is saved last, since it is what lets others find the account.
+  function save(): void {
+    if (!isAnswered) return;
+    const savePolicy = (): void =>
+      accountUpdate.mutate({ followPolicy }, { onSuccess: onDone, onError: showFailure });
+    audienceChange.mutate({ audience }, { onSuccess: savePolicy });
+  }
 
   return (
     <Screen
@@ -21,8 +32,8 @@ export function PrivacyStep({ onBack, onDone, audience, onAudience }: StepProps)
         <Button
           label={isAnswered ? 'Continue' : 'Answer both to continue'}
           disabled={!isAnswered}
-          busy={change.isPending}
-          onPress={() => audience && change.mutate({ audience }, { onSuccess: onDone })}
+          busy={audienceChange.isPending || accountUpdate.isPending}
+          onPress={save}
         />
       }
     >
@@ -36,7 +47,7 @@ export function PrivacyStep({ onBack, onDone, audience, onAudience }: StepProps)
         label="Who can follow you"
         note="In Settings you can change both, and keep your name out of search."
       >
-        <FollowPolicyChoice />
+        <FollowPolicyChoice value={followPolicy} onChange={setFollowPolicy} />
       </Section>
     </Screen>
   );

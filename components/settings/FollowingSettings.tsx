@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAccountUpdate } from '@/src/account/useAccountChanges';
+import { useFollowPolicy } from '@/src/friends/following/useFollowPolicy';
 import { useAccount } from '@/src/store/accountStore';
 import { showFailure } from '@/src/store/toastStore';
 
@@ -25,10 +26,11 @@ function ListedSwitch(): ReactNode {
 }
 
 export function FollowingSettings(): ReactNode {
+  const [policy, setPolicy] = useFollowPolicy();
   return (
     <>
       <Section label="Who can follow you">
-        <FollowPolicyChoice />
+        <FollowPolicyChoice value={policy} onChange={setPolicy} />
       </Section>
       <Section label="Other runners">
         <Card variant="rows">

@@ -1,4 +1,4 @@
-import { accountsApi, identifiersApi } from '@lamppost/core';
+import { accountsApi, followingApi, identifiersApi } from '@lamppost/core';
 import { createClient } from '../../dev/server/client';
 import { reachPrivacyStep, signUpContact, typeCode } from '../support/contacts';
 import { expect, test } from '../support/test';
@@ -28,6 +28,7 @@ test('onboarding asks both questions, takes a number, and ends with a friend to 
 
   // He is saved without an area code, so it takes Nora's own number to find him.
   await expect(phone.role('group', 'Paul Wanger')).toContainText('Saved as Paul next door');
+  await expect(phone.button(/^Paul Wanger/)).toHaveCount(0);
   await phone.tap('Follow');
   await phone.tap('Done');
   await phone.openTab('Friends');
@@ -46,13 +47,21 @@ test('onboarding asks both questions, takes a number, and ends with a friend to 
   ]);
 });
 
-test('onboarding’s number and contacts can both be skipped', async ({ openPhone }) => {
+test('nobody finds a newcomer before both answers, and the steps after them can be skipped', async ({
+  server,
+  openPhone,
+}) => {
+  const jon = await server.signUp('Jon Beck');
+  const found = async () =>
+    (await jon.call(followingApi.search, { query: { name: 'nora' } })).items;
   const phone = await openPhone();
   await reachPrivacyStep(phone);
-  await phone.role('radio', 'Nobody').click();
   await phone.role('radio', /^Anyone Any runner/).click();
+  await phone.role('radio', 'Nobody').click();
+  expect(await found()).toEqual([]);
   await phone.tap('Continue');
   await phone.tap('Skip for now');
+  expect(await found()).toHaveLength(1);
   await expect(phone.text('See who you already know')).toBeVisible();
   await phone.tap('Skip for now');
 
