@@ -3,8 +3,8 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ExplainedPoint } from '@/components/ui/ExplainedPoint';
 import { Column } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useConnectContacts } from '@/src/friends/contacts/useContactSync';
@@ -41,21 +41,21 @@ export function ContactsExplanation({
       }
     >
       <Text variant="title">See who you already know</Text>
-      <Column>
-        <ListRow
+      <Column gap="lg">
+        <ExplainedPoint
           icon={Smartphone}
           title="Your address book stays here"
           detail="Names never leave this phone. We send hashes of numbers and e-mail addresses to our server."
         />
-        <ListRow
+        <ExplainedPoint
           icon={BellOff}
           title="Nobody is messaged"
           detail="We never write to your contacts, or tell them that you looked."
         />
-        <ListRow
+        <ExplainedPoint
           icon={Eraser}
           title="Undo it any time"
-          detail="We keep a keyed copy of the hashes, and check daily for new friends. Disconnect, and it is erased."
+          detail="We keep a keyed copy of the hashes to spot new friends. Disconnect, and it is erased."
         />
       </Column>
       {children}

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { LocationLock } from '@/components/location/LocationLock';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ExplainedPoint } from '@/components/ui/ExplainedPoint';
 import { Column } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useLocationAccess } from '@/src/location/useLocationAccess';
@@ -38,18 +38,18 @@ export function LocationStep({ onBack, onDone }: StepProps): ReactNode {
           <LocationLock />
         </Card>
       )}
-      <Column>
-        <ListRow
+      <Column gap="lg">
+        <ExplainedPoint
           icon={Route}
           title="To measure your run"
           detail="Recording goes on with the screen locked, and stops when you finish."
         />
-        <ListRow
+        <ExplainedPoint
           icon={MapPin}
           title="To check you in"
           detail={`Start within ${CHECK_IN_RADIUS_M} m of a station, and the run counts on its leaderboard.`}
         />
-        <ListRow
+        <ExplainedPoint
           icon={EyeOff}
           title="Nobody sees you live"
           detail="Others see only the runs you share, without their start and end."

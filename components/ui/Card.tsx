@@ -26,7 +26,9 @@ export function CardSlice({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.sides, isFirst && styles.top, isLast && styles.foot]}>{children}</View>
+    <View style={[styles.sides, isFirst && styles.top, isLast ? styles.foot : styles.underNext]}>
+      {children}
+    </View>
   );
 }
 
@@ -50,6 +52,8 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.card,
     paddingBottom: space.xs,
   },
+  // A list rounds each row's place, which would leave hairlines between them.
+  underNext: { paddingBottom: 1, marginBottom: -1 },
   content: { paddingTop: space.lg, paddingBottom: space.lg, gap: space.md, boxShadow: SOFT_SHADOW },
   rows: { boxShadow: SOFT_SHADOW },
 }));

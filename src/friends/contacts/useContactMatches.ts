@@ -1,6 +1,6 @@
 import type { Person } from '@lamppost/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useServices } from '@/src/hooks/useServices';
 import type { MatchList } from '@/src/services/contacts/checkBook';
@@ -9,6 +9,7 @@ import { KEPT_OFFLINE } from '@/src/services/queryCache';
 import { useSyncState } from './useContactSync';
 
 export const MATCHES_KEY = ['contacts', 'matches'];
+export const DISMISSALS_KEY = ['dismissal'];
 
 export interface ShownMatch {
   person: Person;
@@ -32,23 +33,36 @@ export function useMatchList(): UseQueryResult<MatchList> {
   });
 }
 
-/** Friends who have just joined come first. */
+/** Friends who have just joined come first. A match is gone while its dismissal is on its way. */
 export function useShownMatches(): ShownMatch[] {
   const { data } = useMatchList();
   const connection = useSyncState((state) => state.connection);
+  const dismissedIds = useMutationState({
+    filters: { mutationKey: DISMISSALS_KEY, status: 'pending' },
+    select: ({ state }) => (state.variables as Person).id,
+  });
   return useMemo(() => {
     if (!data || !connection) return [];
-    const shown = data.matches.map((match) => ({
+    const kept = data.matches.filter(({ person }) => !dismissedIds.includes(person.id));
+    const shown = kept.map((match) => ({
       person: match.person,
       savedAs: match.finds.map(({ savedAs }) => savedAs).find(Boolean),
       isNew: isNewMatch(match, connection),
     }));
     return [...shown.filter(({ isNew }) => isNew), ...shown.filter(({ isNew }) => !isNew)];
-  }, [data, connection]);
+  }, [data, connection, dismissedIds]);
 }
 
-/** The marks stay for as long as the runner looks at them. */
+/** The marks stay until the runner changes tabs, so that opening one profile loses none of them. */
 export function useMarkSeenOnLeaving(): void {
   const { contactSync } = useServices();
-  useFocusEffect(useCallback(() => () => void contactSync.markSeen(), [contactSync]));
+  const tabs = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      const thisTab = tabs.getState()?.index;
+      return () => {
+        if (tabs.getState()?.index !== thisTab) void contactSync.markSeen();
+      };
+    }, [contactSync, tabs]),
+  );
 }

@@ -1,16 +1,18 @@
 import { contactsApi, type Person } from '@lamppost/core';
 import { useMutation } from '@tanstack/react-query';
+import { runnerKeys } from '@/src/friends/following/keys';
 import { useServices } from '@/src/hooks/useServices';
 import type { MatchList } from '@/src/services/contacts/checkBook';
+import { patchQueries } from '@/src/services/patchQueries';
 import { showFailure, showToast } from '@/src/store/toastStore';
-import { MATCHES_KEY } from './useContactMatches';
+import { DISMISSALS_KEY, MATCHES_KEY } from './useContactMatches';
 
 export function useDismissMatch(): (person: Person) => void {
   const { api, queryClient } = useServices();
 
   // Suggestions leave dismissed runners out too.
   function refetchPeople(): void {
-    for (const queryKey of [MATCHES_KEY, ['runners']])
+    for (const queryKey of [MATCHES_KEY, runnerKeys.suggestions])
       void queryClient.invalidateQueries({ queryKey });
   }
 
@@ -21,24 +23,19 @@ export function useDismissMatch(): (person: Person) => void {
   });
 
   return useMutation({
+    mutationKey: DISMISSALS_KEY,
     mutationFn: ({ id }: Person) => api.call(contactsApi.dismiss, { params: { id } }),
-    async onMutate({ id }) {
-      await queryClient.cancelQueries({ queryKey: MATCHES_KEY });
-      const before = queryClient.getQueryData<MatchList>(MATCHES_KEY);
-      const matches = before?.matches.filter(({ person }) => person.id !== id);
-      queryClient.setQueryData(MATCHES_KEY, before && { ...before, matches });
-      return before;
-    },
     onSuccess(_, person) {
+      patchQueries<MatchList>(queryClient, { queryKey: MATCHES_KEY }, (list) => ({
+        ...list,
+        matches: list.matches.filter((match) => match.person.id !== person.id),
+      }));
       refetchPeople();
       showToast(`${person.displayName} won’t show here again.`, {
         label: 'Undo',
         onPress: () => undo.mutate(person),
       });
     },
-    onError(error, _, before) {
-      queryClient.setQueryData(MATCHES_KEY, before);
-      showFailure(error);
-    },
+    onError: showFailure,
   }).mutate;
 }
