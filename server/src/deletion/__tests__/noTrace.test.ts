@@ -1,4 +1,5 @@
-import { accountsApi, DAY_MS, deletionApi, moderationApi } from '@lamppost/core';
+import { PassThrough } from 'node:stream';
+import { accountsApi, DAY_MS, deletionApi, moderationApi, runsApi } from '@lamppost/core';
 import { addIdentifier } from '@lamppost/dev/testing/contacts';
 import { deleteAccount, signInAgain } from '@lamppost/dev/testing/deletion';
 import { markRunner, NO_TRACE } from '@lamppost/dev/testing/markedRunner';
@@ -6,6 +7,7 @@ import { appointModerator, caseAbout, decideOn } from '@lamppost/dev/testing/mod
 import { stationSeenBy } from '@lamppost/dev/testing/stations';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { findTraces } from '@lamppost/dev/testing/traces';
+import { steadyTrack, uploadOf } from '@lamppost/dev/testing/tracks';
 import { afterAll, expect, test } from 'vitest';
 import { tidyUpIfErased } from '../../accounts/erased';
 import { transaction } from '../../db/database';
@@ -89,4 +91,19 @@ test('a file that outlasts the erasure goes when its writer ends, or with the ne
     await tidyUp();
     expect((await findTraces(server, { id: runner.id })).stored).toEqual([]);
   }
+});
+
+test('an upload that began before the deletion and ends after the erasure leaves nothing', async () => {
+  const { runner, markers } = await markRunner(server);
+  const payload = new PassThrough();
+  const headers = { authorization: `Bearer ${runner.token}`, 'content-type': 'application/json' };
+  const answer = server.app.inject({ method: 'POST', url: runsApi.save.path, headers, payload });
+  await deleteAccount(server, runner, 'now');
+  await server.jobsDone();
+  expect(await Promise.race([answer, 'still open'])).toBe('still open');
+
+  const track = steadyTrack(server.clock.now() - DAY_MS);
+  payload.end(JSON.stringify(uploadOf(track, { title: markers['run title'] })));
+  expect((await answer).statusCode).toBe(410);
+  expect(await findTraces(server, markers)).toEqual(NO_TRACE);
 });
