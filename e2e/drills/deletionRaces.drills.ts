@@ -13,22 +13,13 @@ import {
   runsApi,
   urlOf,
 } from '@lamppost/core';
-import { createClient } from '../../dev/server/client';
 import { checkBook } from '../../dev/testing/contacts';
 import { deleteAccount, signInAgain } from '../../dev/testing/deletion';
 import { follow, tapFollow } from '../../dev/testing/following';
 import { cheerOn, commentOn } from '../../dev/testing/reactions';
 import { saveRun, steadyTrack, uploadOf } from '../../dev/testing/tracks';
-import {
-  assertErased,
-  assertNoErrors,
-  castRunner,
-  fansView,
-  openSite,
-  until,
-} from './deletion/site';
-
-const via = (server, runner) => ({ ...runner, ...createClient(server, runner) });
+import { assertErased, assertNoErrors, castRunner, fansView, openSite } from './deletion/site';
+import { until, via } from './support';
 
 const erased = (site, { id }) =>
   until('the account is gone', async () => {

@@ -1,4 +1,4 @@
-import { until } from './site';
+import { until } from '../support';
 
 const AT_THE_GATE = `from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`;
 

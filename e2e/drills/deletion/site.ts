@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { accountsApi, feedApi, followingApi, runsApi, systemClock } from '@lamppost/core';
 import { readConfig } from '@lamppost/server/platform/config';
 import { createSecrets } from '@lamppost/server/platform/secrets';
@@ -8,17 +7,7 @@ import { markRunner, NO_TRACE } from '../../../dev/testing/markedRunner';
 import { cheerOn, commentOn } from '../../../dev/testing/reactions';
 import { stationSeenBy } from '../../../dev/testing/stations';
 import { findTraces } from '../../../dev/testing/traces';
-
-/** Well short of the sweep's minute and a job's expiry, so a drill cannot pass by waiting for them. */
-const PATIENCE_MS = 20_000;
-
-export async function until(what, holds) {
-  const deadline = Date.now() + PATIENCE_MS;
-  while (!(await holds())) {
-    assert(Date.now() < deadline, `Waited in vain until ${what}`);
-    await sleep(25);
-  }
-}
+import { until } from '../support';
 
 /** A deployment with one server that can be killed and started again at the same address. */
 export async function openSite(deployment) {
