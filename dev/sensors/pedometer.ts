@@ -13,6 +13,8 @@ export interface MotionWorld {
 export interface PretendPedometer extends StepsDevice {
   /** The steps taken since the last call, which may be a fraction. */
   feel: (steps: number) => void;
+  /** On Android this ends every watch, while the run goes on. */
+  swipeAppAway: () => void;
 }
 
 /** `record` is the system's own, which outlasts the app. */
@@ -37,6 +39,7 @@ export function createPedometer(
 
   return {
     access,
+    swipeAppAway: () => watchers.clear(),
 
     requestAccess() {
       if (world.getState().access === 'undetermined') world.setState({ access: 'granted' });

@@ -9,7 +9,7 @@ import { createSampleWriter, type SampleWriter } from './sampleWriter';
 import { startStepCounter, type StepCounter } from './stepCounter';
 
 interface Sources {
-  devices: Pick<Devices, 'clock' | 'steps'>;
+  devices: Pick<Devices, 'clock' | 'foreground' | 'steps'>;
   recorder: Recorder;
   heartRate: HeartRateMonitor;
   motion: Motion;

@@ -2,11 +2,10 @@ import { liveCadence, pairsOf, SECOND_MS, type StepSample } from '@lamppost/core
 import type { Devices } from '@/src/devices';
 import type { Recorder } from '../runs/recorder';
 import { recallSteps } from './stepHistory';
+import { LATEST_REPORT_MS, watchSteps } from './stepWatch';
 
 /** More steps at once than a watched runner's total ever grows by. */
 const CATCH_UP_STEPS = 60;
-/** Android's step counter may report this late. */
-const LATEST_REPORT_MS = 10 * SECOND_MS;
 
 export interface StepCounter {
   cadenceAt: (now: number) => number | null;
@@ -20,12 +19,12 @@ const isCatchUp = (earlier: StepSample, later: StepSample): boolean =>
 
 /** Counts the open run's steps from now on, and recalls those that nobody was there to count. */
 export function startStepCounter(
-  { clock, steps }: Pick<Devices, 'clock' | 'steps'>,
+  devices: Pick<Devices, 'clock' | 'foreground' | 'steps'>,
   recorder: Recorder,
   write: (samples: StepSample[]) => void,
 ): StepCounter {
-  const counted: StepSample[] = [];
-  let firstReport: number | undefined;
+  const { clock, steps } = devices;
+  let counted: StepSample[] = [];
   let endedAt: number | undefined;
 
   /** Closes the stretch before `until`, which no running total spans. */
@@ -45,9 +44,9 @@ export function startStepCounter(
       write([{ t: endedAt, total: later.total }]);
   }
 
-  const stop = steps.watch((report) => {
-    firstReport ??= report;
-    const sample = { t: clock.now(), total: report - firstReport };
+  const stop = watchSteps(devices, (total, isFirst) => {
+    if (isFirst) counted = [];
+    const sample = { t: clock.now(), total };
     const last = counted.at(-1);
     if (!last) void recallUpTo(sample.t - 1);
     else if (isCatchUp(last, sample)) {

@@ -55,6 +55,23 @@ test.each([
   expect(strays([Math.max(...drawn(summary))], high)).toEqual([]);
 });
 
+test('cadence comes back after the app was swiped away on Android', async () => {
+  const mia = await equippedMia('android');
+  await mia.start();
+  await mia.run(30);
+  mia.lock();
+  mia.devices.steps.swipeAppAway();
+  await mia.run(60);
+  mia.unlock();
+  await mia.run(20);
+  expect(mia.cadence()).toBeNull();
+
+  await jest.advanceTimersByTimeAsync(20_000);
+  await mia.run(20);
+  expect(mia.cadence()).toBe(180);
+  expect(await mia.finish()).toMatchObject({ avgCadenceSpm: 180 });
+});
+
 describe.each(['ios', 'android'])('on %s', (system) => {
   async function inThePocket() {
     const mia = await equippedMia(system);
