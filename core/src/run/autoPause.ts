@@ -1,17 +1,36 @@
-import { metersBetween, pointBetween } from '../geo';
+import { metersBetween } from '../geo';
 import { secondsBetween, speedBetween } from './motion';
+import { centerOf, scatterOf } from './scatter';
 import { extend, lookBack, type Stretch, type TrailPoint } from './trail';
 
 const STOP = { belowMps: 0.5, forS: 10 };
 const GO = { aboveMps: 1, forS: 3 };
+/** Scattered fixes seem to move. So many times their scatter is put down to GPS. */
+const SCATTER = { overS: 20, inAStop: 3, onLeaving: 1.5 };
+
+const scatterAt = (last: TrailPoint): number => scatterOf(lookBack(last, SCATTER.overS));
+const olderHalf = (window: Stretch): TrailPoint[] => window.slice(0, Math.ceil(window.length / 2));
+const newerHalf = (window: Stretch): TrailPoint[] => window.slice(Math.floor(window.length / 2));
 
 function isStill(window: Stretch, last: TrailPoint): boolean {
   const [first] = window;
-  const reachM = STOP.belowMps * secondsBetween(first.fix, last.fix);
-  if (metersBetween(first.fix, last.fix) >= reachM) return false;
-  // A runner who turns around also ends up where they were, but has been away in between.
-  const middle = pointBetween(first.fix, last.fix, 0.5);
-  return window.every(({ fix }) => metersBetween(middle, fix) < reachM);
+  const driftMps = speedBetween(centerOf(olderHalf(window)), centerOf(newerHalf(window)));
+  if (driftMps >= STOP.belowMps) return false;
+  const reachM =
+    STOP.belowMps * secondsBetween(first.fix, last.fix) + SCATTER.inAStop * scatterAt(last);
+  // A runner who turns around also ends up where they were, but has gone there and back.
+  return window.every(
+    ({ fix }) => metersBetween(first.fix, fix) + metersBetween(fix, last.fix) < reachM,
+  );
+}
+
+function hasLeft(window: Stretch, last: TrailPoint): boolean {
+  const [recent, ...since] = lookBack(last, GO.forS);
+  const moving = speedBetween(recent.fix, last.fix) > GO.aboveMps && !isStill(window, last);
+  if (!moving) return false;
+  const stood = centerOf(olderHalf(window));
+  const clearM = SCATTER.onLeaving * scatterAt(last);
+  return since.every(({ fix }) => metersBetween(stood, fix) >= clearM);
 }
 
 /** Where the movement at one end of the window meets the standing in the rest of it. */
@@ -37,9 +56,7 @@ function stopIfStill(window: Stretch, last: TrailPoint): TrailPoint {
 }
 
 function goIfMoving(window: Stretch, last: TrailPoint): TrailPoint {
-  const [recent] = lookBack(last, GO.forS);
-  const moving = speedBetween(recent.fix, last.fix) > GO.aboveMps && !isStill(window, last);
-  if (!moving) return last;
+  if (!hasLeft(window, last)) return last;
   const edge = edgeOfMovement(window, last);
   return secondsBetween(edge.fix, last.fix) >= GO.forS ? backdate(window, edge, false) : last;
 }

@@ -6,7 +6,7 @@ const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_MPS = 12;
 export const GPS_LOST_AFTER_S = 15;
 
-type Sighting = LatLon & { t: number };
+export type Sighting = LatLon & { t: number };
 
 /** Phones report an unknown accuracy as 0 or less. */
 export function isAccurate({ accuracyM }: Pick<Fix, 'accuracyM'>): boolean {
