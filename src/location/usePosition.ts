@@ -1,33 +1,28 @@
-import type { LatLon } from '@lamppost/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { useServices } from '@/src/hooks/useServices';
+import { aged, watchPosition, type Position } from '@/src/services/position';
 import { useLocationAccess } from './useLocationAccess';
 
-export interface Position extends LatLon {
-  /** Infinite if the system does not know it. */
-  accuracyM: number;
-}
+export type { Position };
 
 /** Where the runner stands. The GPS runs only while the screen is shown. */
 export function usePosition(): Position | null {
-  const { location } = useServices().devices;
+  const { devices } = useServices();
   const isGranted = useLocationAccess().access === 'granted';
+  const isInFront = useStore(devices.foreground);
   const [position, setPosition] = useState<Position | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (!isGranted) return undefined;
-      return location.watch(({ coords: { latitude, longitude, accuracy } }) => {
-        const next = {
-          lat: latitude,
-          lon: longitude,
-          accuracyM: accuracy !== null && accuracy > 0 ? accuracy : Infinity,
-        };
-        setPosition((last) => (shallow(last, next) ? last : next));
-      });
-    }, [isGranted, location]),
+      if (!isGranted || !isInFront) return undefined;
+      setPosition((last) => last && aged(last));
+      return watchPosition(devices, (next) =>
+        setPosition((last) => (shallow(last, next) ? last : next)),
+      );
+    }, [isGranted, isInFront, devices]),
   );
   return isGranted ? position : null;
 }

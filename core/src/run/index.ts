@@ -4,7 +4,7 @@ export * from './eligibility';
 export { paceOf, type RunCharts, type RunFigures, type Split } from './figures';
 export * from './mask';
 export * from './meter';
-export { isAccurate } from './motion';
+export { GPS_LOST_AFTER_S, isAccurate } from './motion';
 export { metersFromWay } from './plane';
 export * from './privacy';
 export * from './route';

@@ -21,6 +21,8 @@ export const location: LocationDevice = {
       accuracy: Location.Accuracy.BestForNavigation,
       distanceInterval: 0,
       timeInterval: 2000,
+      // Android would ask for Google's network location at each watch, and refuse GPS without it.
+      mayShowUserSettingsDialog: false,
     };
     // It fails if access was just withdrawn, which `access` reports.
     const watching = Location.watchPositionAsync(options, listener).catch(() => null);

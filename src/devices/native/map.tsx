@@ -63,6 +63,7 @@ function PhoneMap({
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle={scheme}
       mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      // On Android, this also keeps a scroll view around the map from taking over a pin's drag.
       scrollEnabled={interactive}
       zoomEnabled={interactive}
       rotateEnabled={false}

@@ -81,3 +81,9 @@ test('a watch that is ended before it has begun is still removed', async () => {
   await new Promise((resolve) => setTimeout(resolve));
   expect(subscription.remove).toHaveBeenCalledTimes(1);
 });
+
+test('a watch works on GPS alone, without asking for network location', () => {
+  library.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  location.watch(jest.fn());
+  expect(library.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
