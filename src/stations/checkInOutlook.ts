@@ -7,10 +7,10 @@ import {
 } from '@lamppost/core';
 import type { Position } from '@/src/location/usePosition';
 
-/** "80 m", or "1.2 km". */
+/** "80 m", or "1.2 km", never broken across lines. */
 export function formatAway(meters: number): string {
   const whole = Math.round(meters);
-  return whole < 1000 ? `${whole} m` : `${formatKm(whole, 1)} km`;
+  return whole < 1000 ? `${whole}\u00a0m` : `${formatKm(whole, 1)}\u00a0km`;
 }
 
 /** What a run that started here would do at the station, in the runner's words. */

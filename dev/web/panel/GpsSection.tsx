@@ -36,7 +36,7 @@ function usePlaces(): CachedStation[] {
   const [stations, setStations] = useState<CachedStation[]>([]);
   const now = useNow(2 * SECOND_MS);
   useEffect(() => {
-    if (accountId) void stationCache.known(accountId).then(setStations);
+    if (accountId) void stationCache.read(accountId).then((kept) => setStations(kept.stations));
   }, [stationCache, accountId, now]);
   return [...PLACES, ...stations.toSorted((a, b) => a.name.localeCompare(b.name))];
 }

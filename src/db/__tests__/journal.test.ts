@@ -95,3 +95,14 @@ test('erasing an account leaves no byte of its runs, and all of another’s', as
   expect(traces()).toEqual([false, false]);
   expect((await reopen().read('run of jon')).fixes).toHaveLength(1);
 });
+
+test('erasing empties the write-ahead log, which holds the pages as they were', async () => {
+  const { database, journal } = await setUp();
+  const loggedPages = async () => (await database.getAllAsync('PRAGMA wal_checkpoint', []))[0].log;
+  await journal.begin(runOf('mia'));
+  await journal.append('run of mia', { fixes: secondsUpTo(200).map(fixAt) });
+  expect(await loggedPages()).toBeGreaterThan(0);
+
+  await journal.erase('mia');
+  expect(await loggedPages()).toBe(0);
+});

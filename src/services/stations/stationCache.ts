@@ -28,7 +28,6 @@ export interface KeptStations {
 
 export interface StationCache {
   /** The stations that this phone knows of, also offline and in a headless start. */
-  known: (accountId: string) => Promise<CachedStation[]>;
   read: (accountId: string) => Promise<KeptStations>;
   /** Replaces what is kept of the area around a position with the server's answer. */
   refresh: (accountId: string, center: LatLon, signal?: AbortSignal) => Promise<KeptStations>;
@@ -44,7 +43,6 @@ export function createStationCache({ api, session, storage }: Basics<never>): St
 
   return {
     read,
-    known: async (accountId) => (await read(accountId)).stations,
 
     async refresh(accountId, center, signal) {
       const { stations } = await api.call(stationsApi.nearby, {

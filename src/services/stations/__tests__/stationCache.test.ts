@@ -19,7 +19,7 @@ function newPhone() {
   const launch = () => createStationCache({ api, session, storage });
   return {
     session,
-    known: (accountId) => launch().known(accountId),
+    known: async (accountId) => (await launch().read(accountId)).stations,
     refresh(center, stations) {
       api.call.mockResolvedValueOnce({ stations });
       return launch().refresh('mia', center);
