@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ledgerPath } from '@lamppost/server/deletion/ledger/ledgerFile';
 import { runProgram } from '@lamppost/server/platform/runProgram';
 import { ensureDemo } from './demo/ensureDemo';
+import { drawHomeTiles } from './demo/homeTiles';
 import { DEV_SERVER_PORT } from './protocol';
 import { createDevServer, freePort, type DevServer } from './server/devServer';
 import { keepClockOffset, readClockOffset } from './server/keptClock';
@@ -37,6 +38,7 @@ async function startServer(databaseUrl: string, port: number): Promise<DevServer
   await ensureLedger(server.ctx.config.LEDGER_DIR);
   await server.start();
   await ensureDemo(server);
+  await drawHomeTiles(server);
   return server;
 }
 

@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
-import { feedApi, type RunView } from '@lamppost/core';
+import { feedApi, SECOND_MS, type RunView } from '@lamppost/core';
 import type { RunnerClient } from '../server/client';
 import type { DevServer } from '../server/devServer';
 import { cheerOn, commentOn } from '../testing/reactions';
 import type { Cast } from './cast';
-import type { DemoName } from './people';
 
 const PAGES_READ = 3;
 const CHEER_CHANCE = 0.6;
@@ -34,15 +33,17 @@ const ON_QUICK_RUN: Exchange[] = [
 ];
 
 /** The clock cannot go back, so this spreads what was just said over the hours after each run. */
-const BACKDATING = `
+const backdating = (since: number): string => `
   update comments set created_at = earlier.at from (
     select c.id, r.ended_at + least(c.created_at - r.ended_at, '5 hours')
       * cume_dist() over (partition by r.id order by c.created_at) * 0.9 as at
     from comments c join runs r on r.id = c.run_id
+    where r.started_at >= to_timestamp(${since / SECOND_MS})
   ) earlier where earlier.id = comments.id;
   update notifications n set created_at = c.created_at from comments c where c.id = n.comment_id;
   update notifications n set created_at = r.ended_at + least(n.created_at - r.ended_at, '5 hours') * random()
-  from runs r where r.id = n.run_id and n.kind = 'cheer'`;
+  from runs r where r.id = n.run_id and n.kind = 'cheer'
+    and r.started_at >= to_timestamp(${since / SECOND_MS})`;
 
 /** A number from 0 to 1 that is the same in every demo. */
 function luckOf(...subject: (string | number)[]): number {
@@ -59,8 +60,13 @@ function exchangesOn(run: RunView): Exchange[] {
   ].sort((one, other) => luck(one) - luck(other));
 }
 
-/** Each runner reads the top of their feed, cheers most of it, and says something now and then. */
-export async function seedReactions(server: DevServer, cast: Cast): Promise<void> {
+/** Each runner reads what is new in their feed, cheers most of it, and says something now and then. */
+export async function seedReactions(
+  server: DevServer,
+  cast: Partial<Cast>,
+  since = 0,
+): Promise<void> {
+  const runners = Object.values(cast);
   const unsaid = new Map<string, Exchange[]>();
 
   async function converse(reader: RunnerClient, run: RunView): Promise<void> {
@@ -68,19 +74,21 @@ export async function seedReactions(server: DevServer, cast: Cast): Promise<void
     unsaid.set(run.id, rest);
     const [comment, reply] = exchange ?? [];
     if (comment) await commentOn(reader, run, comment);
-    if (reply) await commentOn(cast[run.runner.displayName as DemoName], run, reply);
+    const owner = runners.find(({ id }) => id === run.runner.id);
+    if (reply && owner) await commentOn(owner, run, reply);
   }
 
   async function readFeed(reader: RunnerClient, pages: number, cursor?: string): Promise<void> {
     const { items, nextCursor } = await reader.call(feedApi.feed, { query: { cursor } });
-    for (const run of items.filter(({ runner }) => runner.id !== reader.id)) {
+    const fresh = items.filter(({ startedAt }) => startedAt >= since);
+    for (const run of fresh.filter(({ runner }) => runner.id !== reader.id)) {
       const luck = luckOf(reader.name, run.runner.displayName, run.distanceM);
       if (luck < CHEER_CHANCE) await cheerOn(reader, run);
       if (luck < COMMENT_CHANCE) await converse(reader, run);
     }
-    if (nextCursor && pages > 1) await readFeed(reader, pages - 1, nextCursor);
+    if (nextCursor && pages > 1 && fresh.length > 0) await readFeed(reader, pages - 1, nextCursor);
   }
 
-  await Promise.all(Object.values(cast).map((reader) => readFeed(reader, PAGES_READ)));
-  await server.ctx.db.$client.query(BACKDATING);
+  await Promise.all(runners.map((reader) => readFeed(reader, PAGES_READ)));
+  await server.ctx.db.$client.query(backdating(since));
 }

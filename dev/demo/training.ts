@@ -5,6 +5,7 @@ import { HOME_STATION, OTHER_STATIONS, QUIET_STATION, type DemoStation } from '.
 import type { Effort } from './recording';
 
 const PAST_WEEKS = 3;
+const SHORTEST_OUTING_MS = 6 * MINUTE_MS;
 /** The first of the cast meet at the home station, and run more than the others. */
 const CREW_SIZE = 10;
 const KEEP_TO_THEMSELVES: Partial<Record<DemoName, Visibility>> = {
@@ -76,25 +77,38 @@ function squeezedIn(habits: Habits, monday: number, now: number, dice: Dice): Ou
   };
 }
 
-/** A runner's last weeks, up to now. `monday` is when this week began. */
-export function outingsOf(name: DemoName, monday: number, now: number): Outing[] {
+function weekOf(habits: Habits, monday: number, isPast: boolean): Outing[] {
+  const dice = diceFor(`${habits.name} ${monday}`);
+  const firstDayFor = (run: number): number => Math.floor((run * 7) / habits.runsPerWeek);
+  return Array.from({ length: habits.runsPerWeek }, (_, run) => {
+    const day = Math.floor(dice.between(firstDayFor(run), firstDayFor(run + 1)));
+    const outing = usualOuting(habits, monday + day * DAY_MS, day >= 5, dice);
+    const away = dice.pick(isPast ? [QUIET_STATION] : OTHER_STATIONS);
+    return dice.chance(0.12) ? { ...outing, station: away } : outing;
+  });
+}
+
+interface Period {
+  /** When this week began. */
+  monday: number;
+  since: number;
+  now: number;
+}
+
+/** A runner's outings in a period, of which only the last weeks are filled. */
+export function outingsOf(name: DemoName, { monday, since, now }: Period): Outing[] {
   const dice = diceFor(name);
   const habits = habitsOf(name, dice);
-  const daysApart = 7 / habits.runsPerWeek;
+  const outings = Array.from({ length: PAST_WEEKS + 1 }, (_, week) => PAST_WEEKS - week)
+    .flatMap((weeksAgo) => weekOf(habits, monday - weeksAgo * 7 * DAY_MS, weeksAgo > 0))
+    .filter(({ startedAt }) => startedAt >= since)
+    .filter((outing) => outing.startedAt + outing.distanceM * msPerMeter(outing) < now);
 
-  const outings = Array.from({ length: (PAST_WEEKS + 1) * habits.runsPerWeek }, (_, index) => {
-    const day = Math.floor(index * daysApart + dice.between(0, daysApart - 1));
-    const midnight = monday + (day - PAST_WEEKS * 7) * DAY_MS;
-    const outing = usualOuting(habits, midnight, day % 7 >= 5, dice);
-    const away = midnight < monday ? QUIET_STATION : dice.pick(OTHER_STATIONS);
-    return dice.chance(0.12) ? { ...outing, station: away } : outing;
-  }).filter((outing) => outing.startedAt + outing.distanceM * msPerMeter(outing) < now);
-
-  const onTheBoard = outings.some(
-    ({ startedAt, station }) => startedAt >= monday && station === habits.station,
-  );
-  const tooEarly = now - monday < 6 * MINUTE_MS;
-  if (onTheBoard || tooEarly) return outings;
+  const earliestFinish = monday + SHORTEST_OUTING_MS;
+  const onTheBoard =
+    since >= earliestFinish ||
+    outings.some(({ startedAt, station }) => startedAt >= monday && station === habits.station);
+  if (onTheBoard || now < earliestFinish) return outings;
   const pastWeeks = outings.filter(({ startedAt }) => startedAt < monday);
   return [...pastWeeks, squeezedIn(habits, monday, now, dice)];
 }

@@ -1,6 +1,7 @@
 import type { DevServer } from '../devServer';
 import { addConsoleRoutes } from './console';
 import { addContactRoutes } from './contacts';
+import { addDemoRoutes } from './demo';
 import { addFollowingRoutes } from './following';
 import { addSignInRoutes } from './signIn';
 import { addStateRoutes } from './state';
@@ -11,6 +12,7 @@ export function addDevRoutes(server: DevServer): void {
   addStateRoutes(server);
   addSignInRoutes(server);
   addStreetRoutes(server);
+  addDemoRoutes(server);
   addContactRoutes(server);
   addFollowingRoutes(server);
   addConsoleRoutes(server);

@@ -3,11 +3,19 @@ import { useServices } from '@/src/hooks/useServices';
 import { useSessionState } from '@/src/store/accountStore';
 import { TEST_LOGINS } from '../../demo/people';
 import { newcomerEmail, signInAs } from '../../testLogin';
+import { location } from '../standIns/location';
 import { Action, PanelSection } from './parts';
 
 export function LoginsSection(): ReactNode {
   const services = useServices();
   const { account } = useSessionState();
+
+  // A regular answered the system's prompt long ago.
+  async function signInRegular(email: string): Promise<void> {
+    if ((await location.access()) === 'undetermined') await location.requestAccess();
+    await signInAs(services, email);
+  }
+
   return (
     <PanelSection title="Test logins">
       <div className="row">
@@ -16,7 +24,7 @@ export function LoginsSection(): ReactNode {
             key={email}
             title={note}
             isOn={account?.email === email}
-            onClick={() => signInAs(services, email)}
+            onClick={() => signInRegular(email)}
           >
             {name}
           </Action>

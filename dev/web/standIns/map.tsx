@@ -90,7 +90,9 @@ function PreviewMap({
   useCamera(map, camera, bottomInset);
 
   useEffect(() => {
-    if (tiles !== undefined) map?.setStyle(styleOf(tiles, lines));
+    // There is no style to compare with until the first has loaded.
+    if (tiles !== undefined)
+      map?.setStyle(styleOf(tiles, lines), { diff: Boolean(map.getStyle()) });
   }, [map, tiles, lines]);
 
   return (
