@@ -23,6 +23,7 @@ export function withoutServicePrefix(digits: string, region: CountryCode): strin
 }
 
 const RESPELLINGS = Object.values<[saved: RegExp, current: string]>({
+  abolishedTrunk0: [/^\+(48|56|420)0(?=\d{9}$)/, '+$1'],
   argentineLocalMobile15: [/^\+549?(?=\d{12}$)(\d{2,4}?)15/, '+549$1'],
   // At home, mobiles are saved without their 9. Landlines get one too, which no mobile shares.
   argentineMobile9: [/^\+54(?=[1-3]\d{9}$)/, '+549'],

@@ -66,17 +66,14 @@ export function* readingsOf({ digits, hasPlus }: Dialed, home: DialingHome): Gen
 }
 
 /** What may have been meant by digits that cannot be dialed as they stand. */
-function* repairsOf(dialed: Dialed, home: DialingHome): Generator<Reading> {
-  const { digits, hasPlus } = dialed;
+function* repairsOf({ digits, hasPlus }: Dialed, home: DialingHome): Generator<Reading> {
   if (digits.length < MIN_DIGITS_FOR_REPAIR) return;
-  // A trunk 0 that the country has abolished, or never had.
-  for (const { phone } of readingsOf(dialed, home)) {
-    const { countryCallingCode, nationalNumber } = phone;
-    if (nationalNumber.startsWith('0'))
-      yield* read(`+${countryCallingCode}${nationalNumber.slice(1)}`);
-  }
   const region = regionOf(home);
   if (hasPlus) {
+    // A trunk 0 behind the code of a country that has none.
+    for (const { phone } of internationalReadings(digits)) {
+      yield* read(`+${phone.countryCallingCode}${phone.nationalNumber.replace(/^0/, '')}`);
+    }
     yield* read(`+${digits.replace(REPEATED_COUNTRY_CODE, '$1')}`);
     // Only a trunk prefix tells a stray plus from a foreign number that is out of date.
     yield* read(digits, region).filter(({ phone }) => phone.nationalNumber !== digits);
