@@ -399,6 +399,7 @@ CREATE INDEX "apple_ids_user_id_index" ON "apple_ids" USING btree ("user_id");--
 CREATE INDEX "codes_user_id_index" ON "codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_absent_index" ON "users" USING btree ("id") WHERE not present;--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_search_sample_index" ON "users" USING gin ("search_name") WITH (fastupdate=off) WHERE id < '10000000-0000-0000-0000-000000000000';--> statement-breakpoint
 CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
@@ -436,7 +437,7 @@ CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id"
 CREATE INDEX "notifications_run_id_index" ON "notifications" USING btree ("run_id") WHERE run_id is not null;--> statement-breakpoint
 CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id") WHERE comment_id is not null;--> statement-breakpoint
 CREATE INDEX "deleted_runs_user_id_index" ON "deleted_runs" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "runs_user_id_started_at_id_index" ON "runs" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "runs_user_id_started_at_id_visibility_hidden_index" ON "runs" USING btree ("user_id","started_at","id","visibility","hidden");--> statement-breakpoint
 CREATE INDEX "runs_station_id_week_key_user_id_index" ON "runs" USING btree ("station_id","week_key","user_id");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_ranking_index" ON "leaderboard_entries" USING btree ("station_id","week_key","distance_m" DESC NULLS FIRST,"reached_at","user_id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { statement } from '../db/statement';
+import { isPresent } from '../visibility';
 
 // An upsert locks the row that it finds, also when it then changes nothing.
 const lockCounts = statement<{ runIds: string[] }>(
@@ -14,12 +15,12 @@ const countAgain = statement<{ runIds: string[] }>(
   ({ runIds }) => sql`
     update reaction_counts counts set
       cheer_count = (
-        select count(*) from cheers join users on users.id = cheers.user_id
-        where cheers.run_id = counts.run_id and users.present
+        select count(*) from cheers
+        where cheers.run_id = counts.run_id and ${isPresent(sql`cheers.user_id`)}
       ),
       comment_count = (
-        select count(*) from comments join users on users.id = comments.user_id
-        where comments.run_id = counts.run_id and users.present and not comments.hidden
+        select count(*) from comments
+        where comments.run_id = counts.run_id and ${isPresent(sql`comments.user_id`)} and not comments.hidden
       )
     where counts.run_id = any(${runIds}::uuid[])`,
 );

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { statement } from '../db/statement';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/paging';
-import { blockedWith, runnerJson, type RunnerId } from '../visibility';
+import { notBlocked, runnerJson, type RunnerId } from '../visibility';
 import { isStanding } from './area';
 import { joinRunnerAndRuns, rankingOrder, seesEveryRun, seesSomeRun, topOfBoard } from './entries';
 import { weekKeyAt } from './weeks';
@@ -25,7 +25,7 @@ interface Values {
 /** Ranks close up over the rows that a block leaves out, since a gap would tell of the block. */
 const entriesShownTo = (viewer: RunnerId): SQL => sql`leaderboard_entries entry
   where entry.station_id = board.station_id and entry.week_key = board.week_key
-    and entry.user_id <> all(array(${blockedWith(viewer)}))`;
+    and ${notBlocked(viewer, sql`entry.user_id`)}`;
 
 const rowJson = (viewer: RunnerId): SQL => sql`json_build_object(
   'rank', entry.rank,

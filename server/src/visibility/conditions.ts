@@ -6,18 +6,12 @@ export type RunnerId = string | SQLWrapper;
 // Each condition takes the names under which its tables stand in the query.
 const table = (name: string): SQLWrapper => sql.identifier(name);
 
-/** Neither has blocked the other. */
+/** Neither has blocked the other. Name the viewer first: their blocks are read once for all rows. */
 export function notBlocked(one: RunnerId, other: RunnerId): SQL {
-  return sql`(
-    not exists (select from blocks _out where _out.blocker_id = ${one} and _out.blocked_id = ${other})
-    and not exists (select from blocks _in where _in.blocked_id = ${one} and _in.blocker_id = ${other})
-  )`;
-}
-
-/** Selects, as `id`, everyone for whom `notBlocked` is false. */
-export function blockedWith(runner: RunnerId): SQL {
-  return sql`select _out.blocked_id as id from blocks _out where _out.blocker_id = ${runner}
-    union all select _in.blocker_id from blocks _in where _in.blocked_id = ${runner}`;
+  return sql`(${other} <> all(array(
+    select _out.blocked_id from blocks _out where _out.blocker_id = ${one}
+    union all select _in.blocker_id from blocks _in where _in.blocked_id = ${one}
+  )))`;
 }
 
 export function isFollowing(follower: RunnerId, followee: RunnerId): SQL {
@@ -35,6 +29,11 @@ export function followeesOf(follower: RunnerId): SQL {
 
 export function hasMuted(muter: RunnerId, muted: RunnerId): SQL {
   return sql`exists (select from mutes _m where _m.muter_id = ${muter} and _m.muted_id = ${muted})`;
+}
+
+/** For counting many rows: it looks among the few who are absent, where a join would read everyone. */
+export function isPresent(runner: RunnerId): SQL {
+  return sql`not exists (select from users _absent where _absent.id = ${runner} and not _absent.present)`;
 }
 
 /** The runner is neither nameless, suspended nor leaving, and no block stands between the two. */

@@ -46,8 +46,11 @@ export const users = pgTable(
         sql`display_name is not null and suspended_at is null and deletion_requested_at is null`,
       ),
   },
-  // With fastupdate, every search would read through a list of recent changes.
   (table) => [
+    index('users_absent_index')
+      .on(table.id)
+      .where(sql`not present`),
+    // With fastupdate, every search would read through a list of recent changes.
     index().using('gin', table.searchName).with({ fastupdate: 'off' }),
     index('users_search_sample_index')
       .using('gin', table.searchName)

@@ -27,7 +27,8 @@ export const runs = pgTable(
     maskedTrimM: integer().notNull().default(0),
   },
   (table) => [
-    index().on(table.userId, table.startedAt, table.id),
+    // The last two columns let the feed choose its runs without reading the table.
+    index().on(table.userId, table.startedAt, table.id, table.visibility, table.hidden),
     index().on(table.stationId, table.weekKey, table.userId),
   ],
 );

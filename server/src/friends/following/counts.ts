@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
+import { isPresent } from '../../visibility';
 
 // Every writer locks in one order: runners, its quota, follows by their key, counts by runner.
 
@@ -23,8 +24,8 @@ export function counting(follows: SQL, step: 1 | -1): SQL {
 
 function countFollows(own: SQL, other: SQL): SQL {
   return sql`(
-    select count(*) from follows join users other on other.id = ${other}
-    where ${own} = users.id and state = 'following' and users.present and other.present
+    select count(*) from follows
+    where ${own} = users.id and state = 'following' and users.present and ${isPresent(other)}
   )`;
 }
 
