@@ -62,7 +62,7 @@ function SaveZip({
       <ErrorText error={download.error} />
       <Column>
         <Text variant="small" tone="muted" centered>
-          From {dayAndTime(ready.requestedAt)}, and here until{' '}
+          Packed {dayAndTime(ready.requestedAt)}. We keep it until{' '}
           {calendarDay(Math.min(ready.expiresAt, endsAt))}.
         </Text>
         {children}

@@ -1,6 +1,6 @@
-import Hand from 'lucide-react-native/icons/hand';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sunset from 'lucide-react-native/icons/sunset';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -28,7 +28,7 @@ export function Farewell(): ReactNode {
   return (
     <Screen onBack={null} footer={<Button label="Done" onPress={dismissFarewell} />}>
       <Announcement
-        icon={Hand}
+        icon={Sunset}
         title={
           dueAt === null
             ? 'Your account is being erased'

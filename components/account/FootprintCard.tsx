@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { ExportControl } from './ExportControl';
 
 const ifAny = (count: number, thing: string): string[] =>
-  count > 0 ? [countOf(count, thing)] : [];
+  count > 0 ? [countOf(count, thing).replace(' ', '\u00A0')] : [];
 
 function staying(count: number, thing: string, deed: string, how: string): string[] {
   if (count === 0) return [];

@@ -53,8 +53,8 @@ export function LeavingNotice({ onProofNeeded }: { onProofNeeded: () => void }):
                 icon={CalendarClock}
                 title={`Your account will be erased on ${calendarDay(dueAt)}`}
               >
-                It is hidden from other runners. Signing in has canceled nothing: to get it back,
-                keep it before {dayAndTime(dueAt)}.
+                It is hidden from other runners. Signing in cancels nothing: to stay, tap “Keep my
+                account” before {dayAndTime(dueAt)}.
               </Announcement>
               <ExportCard endsAt={dueAt} />
             </>

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@lamppost/core';
 import { and, arrayContains, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { tidyUpIfErased } from '../../accounts/erased';
 import { transaction, type Transaction } from '../../db/database';
-import { dataExports, users } from '../../db/schema';
+import { dataExports } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import type { Job } from '../../platform/feature';
 import { archiveOf } from './archive';
@@ -45,7 +45,7 @@ async function startOver(ctx: Context, tx: Transaction, which: SQL | undefined):
   }
 }
 
-/** Returns the runners who appear in the zip. */
+/** Returns the other runners whose erasure would change the zip. */
 async function writeZip(ctx: Context, row: ExportRow, report: Report): Promise<string[]> {
   const named = new Set<string>();
   let reportedAt = performance.now();
@@ -58,13 +58,20 @@ async function writeZip(ctx: Context, row: ExportRow, report: Report): Promise<s
   return [...named].filter((id) => id !== row.userId);
 }
 
+/** The lock waits for an erasure that is just ending. */
+async function isAnyErased(ctx: Context, userIds: string[]): Promise<boolean> {
+  const { rowCount } = await ctx.db.execute(
+    sql`select from users where id = any(${sql.param(userIds)}) for key share`,
+  );
+  return rowCount !== userIds.length;
+}
+
 async function build(ctx: Context, row: ExportRow, report: Report): Promise<void> {
   const named = await writeZip(ctx, row, report);
   if (!(await report({ named }))) return;
 
-  // From here on, an erasure finds this zip by itself. One that began earlier could not.
-  const stillPresent = sql`${users.id} = any(${sql.param(named)}) and ${users.present}`;
-  if ((await ctx.db.$count(users, stillPresent)) < named.length) {
+  // From here on, an erasure finds this zip as it ends. One that ended earlier could not.
+  if (await isAnyErased(ctx, named)) {
     return transaction(ctx.db, (tx) => startOver(ctx, tx, eq(dataExports.id, row.id)));
   }
   const { size } = await stat(ctx.files.pathOf(zipFileOf(row)));

@@ -7,13 +7,20 @@ const ROWS_PER_FETCH = 200;
 
 export interface Destination {
   write: (content: Content) => Promise<void>;
-  /** Collects the `runnerId` that every item with another runner's name or words must have. */
+  /** Collects every item's `runnerId` and `erasedWith`. */
   named: Set<string>;
 }
 
 export type Source = (ctx: Context, userId: string, to: Destination) => Promise<void>;
 
-export type Batches = AsyncIterable<{ runnerId?: string | null }[]>;
+interface Item {
+  /** The other runner whose name or words the item holds. */
+  runnerId?: string | null;
+  /** A runner whose erasure takes the item along. It is not written out. */
+  erasedWith?: string | null;
+}
+
+export type Batches = AsyncIterable<Item[]>;
 
 const readable = (value: unknown): string => JSON.stringify(value, null, 2);
 
@@ -24,8 +31,11 @@ async function* arrayOf(batches: Batches, named: Set<string>): AsyncIterable<str
   let lead = '[';
   for await (const batch of batches) {
     if (batch.length === 0) continue;
-    for (const { runnerId } of batch) if (runnerId) named.add(runnerId);
-    yield lead + readable(batch).slice('['.length, -'\n]'.length);
+    const items = batch.map(({ erasedWith, ...item }) => {
+      for (const id of [item.runnerId, erasedWith]) if (id) named.add(id);
+      return item;
+    });
+    yield lead + readable(items).slice('['.length, -'\n]'.length);
     lead = ',';
   }
   yield lead === '[' ? '[]\n' : '\n]\n';
@@ -34,7 +44,7 @@ async function* arrayOf(batches: Batches, named: Set<string>): AsyncIterable<str
 async function* fetchInBatches(tx: Transaction): Batches {
   const fetch = sql.raw(`fetch ${ROWS_PER_FETCH} from exported`);
   for (;;) {
-    const { rows } = await tx.execute<{ item: object }>(fetch);
+    const { rows } = await tx.execute<{ item: Item }>(fetch);
     yield rows.map(({ item }) => item);
     if (rows.length < ROWS_PER_FETCH) return;
   }

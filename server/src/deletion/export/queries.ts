@@ -24,7 +24,8 @@ export const foundedStations = (userId: string): SQL => sql`
 const reactionsOf =
   (table: SQL, columns: SQL) =>
   (userId: string): SQL => sql`
-  select ${columns}, runs.title as run, ${otherRunner}
+  select ${columns}, runs.title as run, ${otherRunner},
+    (select user_id from runs where id = given.run_id) as "erasedWith"
   from ${table} given left join (runs join users on users.id = runs.user_id)
     on runs.id = given.run_id and (runs.user_id = ${userId} or ${runVisible(userId)})
   where given.user_id = ${userId} order by given.created_at`;
@@ -68,7 +69,9 @@ export const dismissed = (userId: string): SQL => sql`
   where user_id = ${userId} and ${runnerVisible(userId)} order by runner`;
 
 export const reportsMade = (userId: string): SQL => sql`
-  select created_at as at, target_type as about, reason
+  select created_at as at, target_type as about, reason,
+    coalesce(runner_id, (select user_id from runs where id = moderation_cases.run_id),
+      (select user_id from comments where id = comment_id)) as "erasedWith"
   from reports join moderation_cases on moderation_cases.id = case_id
   where reporter_id = ${userId} order by created_at`;
 

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { dataExportApi, DAY_MS, MINUTE_MS, runsApi } from '@lamppost/core';
 import { deleteAccount, signInAgain } from '@lamppost/dev/testing/deletion';
+import { report } from '@lamppost/dev/testing/moderation';
 import { commentOn } from '@lamppost/dev/testing/reactions';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { findTraces } from '@lamppost/dev/testing/traces';
@@ -137,3 +138,18 @@ test.each(['while', 'after'])(
     expect(stored).toEqual([]);
   },
 );
+
+test('one’s own words about a leaver are exported until they are erased with them', async () => {
+  const [mia, leaver] = [await server.signUp('Mia Kaiser'), await runnerWithRuns()];
+  const words = { comment: 'Under their run', reason: 'About their conduct' };
+  await commentOn(mia, leaver.runs[0], words.comment);
+  await report(mia, 'runner', leaver, words.reason);
+  await deleteAccount(server, leaver, 'later');
+  const { everything } = await exportOf(server, mia);
+  expect([words.comment, words.reason, leaver.id].map((text) => everything.includes(text))).toEqual(
+    [true, true, false],
+  );
+
+  await erase(await signInAgain(server, leaver)).then(server.jobsDone);
+  expect((await findTraces(server, words)).stored).toEqual([]);
+});
