@@ -30,17 +30,18 @@ async function runParts(ctx: Context, userId: string): Promise<Part[]> {
     .where(eq(runs.userId, userId))
     .orderBy(runs.startedAt);
 
+  let room: ArrayBufferLike = new SharedArrayBuffer(2 ** 20);
   return listed.map((run) => async (add) => {
     const [stored] = await ctx.db
       .select({ track: runDetails.track })
       .from(runDetails)
       .where(eq(runDetails.runId, run.id));
     if (!stored) return;
-    const gpx = await ctx.workers.run<typeof storedRunAsGpx>('storedRunAsGpx', {
-      ...run,
-      ...stored,
-    });
-    await add(`runs/${fileNameOf(run)}.gpx`, gpx);
+    const order = { title: run.title, track: stored.track, room };
+    const gpx = await ctx.workers.runLean<typeof storedRunAsGpx>('storedRunAsGpx', order);
+    room = gpx.buffer;
+    await add(`runs/${fileNameOf(run)}.gpx`, Buffer.from(room, 0, gpx.length));
+    // The zip turns to this file only when it is done with the last, which frees the room.
     await add(`recordings/${fileNameOf(run)}.json.gz`, stored.track, ALREADY_PACKED);
   });
 }

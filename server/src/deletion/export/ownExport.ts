@@ -7,14 +7,13 @@ import {
   type DataExport,
 } from '@lamppost/core';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
-import { accountErased, tidyUpIfErased } from '../../accounts/erased';
 import { onlyRow, transaction } from '../../db/database';
 import { dataExports } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/feature';
 import type { Limit } from '../../platform/limits';
 import { exportJob } from './exportJob';
-import { removeZip, zipFileOf } from './storedFiles';
+import { filesIn, removeZip, zipFileOf } from './storedFiles';
 
 const REQUESTS: Limit = {
   name: 'exports',
@@ -40,7 +39,9 @@ export async function readLatestExport(
   userId: string,
 ): Promise<{ latest: DataExport | null }> {
   const [latest = null] = await ctx.db.select().from(dataExports).where(liveExportOf(ctx, userId));
-  return { latest };
+  // Backups leave the zips out, so a restored row may have none.
+  const isLost = latest?.state === 'ready' && (await filesIn(ctx, userId, 'exports')).length === 0;
+  return { latest: isLost ? null : latest };
 }
 
 function startExport(ctx: Context, userId: string): Promise<DataExport> {
@@ -64,11 +65,7 @@ export async function requestExport(ctx: Context, userId: string): Promise<DataE
   if (last?.state === 'building' && last.expiresAt > ctx.clock.now()) return last;
   await ctx.limits.charge(REQUESTS, userId);
   if (last) await discard(ctx, last);
-  try {
-    return await startExport(ctx, userId);
-  } catch (error) {
-    throw (await tidyUpIfErased(ctx, userId)) ? accountErased() : error;
-  }
+  return startExport(ctx, userId);
 }
 
 export async function readExportFile(ctx: Context, userId: string, id: string): Promise<FileReply> {

@@ -66,6 +66,18 @@ test('an automatic pause starts a new segment too, and unknown altitude is left 
   expect(geometry.coordinates[0][0]).toHaveLength(2);
 });
 
+test('runs of very different lengths each come out whole', async () => {
+  const mia = await server.signUp('Mia Kaiser');
+  const from = { lat: 46, lon: 8 };
+  for (const distanceM of [1000, 200_000, 2000]) await saveRun(server, mia, { from, distanceM });
+  const zip = await exportOf(server, mia);
+  const texts = zip.under('runs/').map(zip.text);
+  expect(texts.map((text) => text.split('<trkpt ').length - 1)).toEqual([121, 12_001, 61]);
+  expect(
+    texts.filter((text) => text.startsWith('<?xml') && text.endsWith('</gpx>\n')),
+  ).toHaveLength(3);
+});
+
 test('a title stays text, in the file and in its name', async () => {
   const title = '../../Zoë </name><x a="&amp;"> ]]> 🏃‍♀️ مرحبا';
   const track = steadyTrack(Date.parse('2026-03-04T10:00Z'));

@@ -30,9 +30,9 @@ async function runnerWithRuns(count = 1) {
 
 /** Does something while the job is at its first run. */
 function inMidExport(interlude) {
-  const { run } = server.ctx.workers;
-  vi.spyOn(server.ctx.workers, 'run').mockImplementationOnce((...task) =>
-    interlude().then(() => run(...task)),
+  const { runLean } = server.ctx.workers;
+  vi.spyOn(server.ctx.workers, 'runLean').mockImplementationOnce((...task) =>
+    interlude().then(() => runLean(...task)),
   );
 }
 
@@ -101,6 +101,13 @@ test('an export whose process was killed starts again, and its remains go', asyn
   await server.ctx.files.write(remains, Buffer.from('half'));
   await server.skip(3 * MINUTE_MS);
   expect([(await latestOf(mia)).state, await storedFor(mia)]).toEqual(['ready', [`${id}.zip`]]);
+});
+
+test('a zip that a restore left out is not offered', async () => {
+  const mia = await server.signUp('Mia Kaiser');
+  await packedFor(server, mia);
+  await server.ctx.files.removeAllOf(mia.id);
+  expect(await latestOf(mia)).toBeNull();
 });
 
 async function erase(runner) {
