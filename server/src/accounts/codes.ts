@@ -41,10 +41,18 @@ const linkHashOf = (ctx: Context, purpose: CodeSlot['purpose'], token: string): 
   ctx.secrets.hash(`${purpose} link`, token);
 const unexpired = (ctx: Context): SQL => gt(codes.expiresAt, ctx.clock.now());
 
-/** Replaces the slot's earlier code. */
-export async function issueCode(ctx: Context, slot: CodeSlot): Promise<IssuedCode> {
+/**
+ * Replaces the slot's earlier code, but only once the new one is delivered. A failed delivery is
+ * not charged to the address, so it must not buy more guesses.
+ */
+export async function issueCode(
+  ctx: Context,
+  slot: CodeSlot,
+  deliver: (code: IssuedCode) => Promise<void>,
+): Promise<void> {
   const digits = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const linkToken = randomToken();
+  await deliver({ digits, linkToken });
   const fresh = {
     codeHash: codeHashOf(ctx, slot, digits),
     linkHash: linkHashOf(ctx, slot.purpose, linkToken),
@@ -61,7 +69,6 @@ export async function issueCode(ctx: Context, slot: CodeSlot): Promise<IssuedCod
       userId: slot.userId,
     })
     .onConflictDoUpdate({ target: codes.slotHash, set: fresh });
-  return { digits, linkToken };
 }
 
 /** Call it outside any transaction: a wrong try must count although the request fails. */

@@ -28,15 +28,16 @@ export async function mailCode(
 ): Promise<void> {
   await ctx.limits.charge(PER_CALLER, caller);
   for (const limit of PER_ADDRESS) await ctx.limits.charge(limit, slot.address);
-  const code = await issueCode(ctx, slot);
-  try {
-    await ctx.mailer.send({ ...compose(code), to: slot.address });
-  } catch (err) {
-    ctx.log.error({ err }, 'mail failed');
-    for (const limit of PER_ADDRESS) await ctx.limits.refund(limit, slot.address);
-    throw new ApiError(
-      'unavailable',
-      'We couldn’t send the e-mail. Check the address, or try again in a few minutes.',
-    );
-  }
+  await issueCode(ctx, slot, async (code) => {
+    try {
+      await ctx.mailer.send({ ...compose(code), to: slot.address });
+    } catch (err) {
+      ctx.log.error({ err }, 'mail failed');
+      for (const limit of PER_ADDRESS) await ctx.limits.refund(limit, slot.address);
+      throw new ApiError(
+        'unavailable',
+        'We couldn’t send the e-mail. Check the address, or try again in a few minutes.',
+      );
+    }
+  });
 }

@@ -27,7 +27,8 @@ const perServer = (ctx: Context): Limit => ({
 
 /** Issues a code and texts it at once, so that the runner learns when the gateway is down. */
 export async function textCode(ctx: Context, slot: CodeSlot, caller: string): Promise<void> {
-  if (!ctx.sms) throw new ApiError('notFound', 'Phone numbers aren’t offered here.');
+  const { sms } = ctx;
+  if (!sms) throw new ApiError('notFound', 'Phone numbers aren’t offered here.');
   if (!ctx.config.SMS_COUNTRIES.includes(countryOfNumber(slot.address) ?? '')) {
     throw new ApiError('invalid', 'We can’t text numbers in that country yet.', { field: 'value' });
   }
@@ -40,16 +41,17 @@ export async function textCode(ctx: Context, slot: CodeSlot, caller: string): Pr
   ];
   for (const [limit, subject] of charges) await ctx.limits.charge(limit, subject);
 
-  const { digits } = await issueCode(ctx, slot);
-  try {
-    // Plain ASCII, which every network delivers as a single text.
-    await ctx.sms.send(
-      slot.address,
-      `${digits} is your Lamppost code. It works for ${CODE_LIFETIME_MINUTES} minutes. Do not share it.`,
-    );
-  } catch (err) {
-    ctx.log.error({ err }, 'text failed');
-    for (const [limit, subject] of charges) await ctx.limits.refund(limit, subject);
-    throw new ApiError('unavailable', 'We couldn’t send the text. Try again in a few minutes.');
-  }
+  await issueCode(ctx, slot, async ({ digits }) => {
+    try {
+      // Plain ASCII, which every network delivers as a single text.
+      await sms.send(
+        slot.address,
+        `${digits} is your Lamppost code. It works for ${CODE_LIFETIME_MINUTES} minutes. Do not share it.`,
+      );
+    } catch (err) {
+      ctx.log.error({ err }, 'text failed');
+      for (const [limit, subject] of charges) await ctx.limits.refund(limit, subject);
+      throw new ApiError('unavailable', 'We couldn’t send the text. Try again in a few minutes.');
+    }
+  });
 }
