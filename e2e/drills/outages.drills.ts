@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   accountsApi,
+  cardsApi,
   dataExportApi,
   deletionApi,
   identifiersApi,
   mediaApi,
   operationsApi,
 } from '@lamppost/core';
-import { plainPicture } from '../../dev/testing/cards';
+import { plainPicture, storeCardPicture } from '../../dev/testing/cards';
 import { addIdentifier } from '../../dev/testing/contacts';
 import { signInAgain } from '../../dev/testing/deletion';
 import { foundStation, freshSite, stationSeenBy } from '../../dev/testing/stations';
@@ -100,11 +102,15 @@ export default {
     const run = await saveRun(pair, via(pair.two, ada), { from: station });
     assert.equal((await stationSeenBy(ada, station)).totalDistanceM, run.distanceM);
     assert.equal((await ada.call(accountsApi.me)).avatarUrl, null);
+    const card = { id: randomUUID() };
+    const storeCard = (runner) => storeCardPicture(runner, run, card);
+    await assertUnavailable(pair, ada, /^We can’t store files right now/, storeCard);
 
     await rm(folder);
     await rename(`${folder}.away`, folder);
     const params = await setAvatar(ada);
     assert.equal((await via(pair.two, ada).send(mediaApi.avatar, { params })).statusCode, 200);
+    assert.equal((await ada.send(cardsApi.file, { params: await storeCard(ada) })).statusCode, 200);
     await foundStation(via(pair.two, ada), 'New Bridge', freshSite());
     await ada.call(dataExportApi.request);
     await exportEndsAs('ready', ada);

@@ -17,6 +17,7 @@ export function createFanOut({ db, sockets, log }: Context): ReturnType<typeof c
     return listener;
   }
 
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- The adapter calls these two alone.
   return createAdapter({ connect, query: pool.query.bind(pool) } as pg.Pool, {
     errorHandler: (err) => log.error({ err }, 'socket fan-out failed'),
   });
