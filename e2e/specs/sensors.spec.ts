@@ -17,6 +17,7 @@ test('check 8: a sensor that is switched off mid-run shows as lost, and the run 
   await pairStrap(phone);
   await expect(figure(phone, 'Battery: 82 %')).toBeVisible();
 
+  await setMotion(phone, 'undetermined');
   await phone.go('/');
   await startRun(phone);
   await run(phone, 900);

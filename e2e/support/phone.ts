@@ -48,6 +48,10 @@ export async function startPhone(
 ): Promise<Phone> {
   const stored = {
     'preview.server': serverUrl,
+    // Steps make a run slower to play and to draw, so a test asks for them with `setMotion`.
+    ...(!withPanel && {
+      'preview.motion': JSON.stringify({ access: 'unsupported', system: 'ios' }),
+    }),
     ...(runner && {
       'app.signedInAccount': JSON.stringify(await runner.call(accountsApi.me)),
       'keychain.sessionToken': runner.token,
