@@ -2,6 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MakeCardButton } from '@/components/cards/MakeCardButton';
 import { RunHeadline } from '@/components/runs/RunTotals';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -34,7 +36,7 @@ function WaysOut({ runId }: { runId: string }): ReactNode {
   const retry = useUploadRetry(runId);
   const discard = useDiscard(() => uploads.discard(runId));
   return (
-    <Row gap="sm">
+    <>
       <Button
         label="Retry upload"
         size="small"
@@ -49,7 +51,7 @@ function WaysOut({ runId }: { runId: string }): ReactNode {
         disabled={retry.isPending}
         onPress={discard.mutate}
       />
-    </Row>
+    </>
   );
 }
 
@@ -70,7 +72,12 @@ export function PendingRunCard({ run }: { run: PendingRun }): ReactNode {
       <Text variant="small" tone="muted">
         {explain(run)}
       </Text>
-      {run.status !== 'pending' && <WaysOut runId={run.id} />}
+      <Row gap="sm" style={styles.actions}>
+        <MakeCardButton runId={run.id} />
+        {run.status !== 'pending' && <WaysOut runId={run.id} />}
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' } });

@@ -25,10 +25,12 @@ const AUDIENCES: Record<Visibility, string> = {
   private: 'Only you can see this run.',
 };
 
+export type RunDecision = 'discard' | 'save' | 'saveForCard';
+
 interface RunSummaryProps {
   run: OpenRun;
   /** Called just before the run is saved or discarded. */
-  onDecide: (isKept: boolean) => void;
+  onDecide: (decision: RunDecision) => void;
 }
 
 export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
@@ -38,12 +40,12 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
   const { scrollRef, place, showField } = useFieldScroll();
   const form = useSaveForm(run, showField);
   const discard = useDiscard(() => {
-    onDecide(false);
+    onDecide('discard');
     return recorder.discard();
   });
 
-  function save(): void {
-    onDecide(true);
+  function save(decision: RunDecision): void {
+    onDecide(decision);
     form.save();
   }
 
@@ -69,7 +71,16 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
               {AUDIENCES[form.visibility]}
             </Text>
           )}
-          <Button label="Save run" busy={form.isSaving} onPress={save} />
+          <Button label="Save run" busy={form.isSaving} onPress={() => save('save')} />
+          {hasMap && (
+            <Button
+              label="Save and make a card"
+              variant="ghost"
+              size="small"
+              disabled={form.isSaving}
+              onPress={() => save('saveForCard')}
+            />
+          )}
         </>
       }
     >

@@ -1,5 +1,6 @@
 import type { Clock } from '@lamppost/core';
 import type { AppleDevice } from './apple';
+import type { CardDevices } from './cards';
 import type { ContactsDevice } from './contacts';
 import type { FilesDevice } from './files';
 import type { HeartRateDevice } from './heartRate';
@@ -27,6 +28,7 @@ export interface Devices {
   files: FilesDevice;
   picker: MediaPicker;
   share: ShareSheet;
+  cards: CardDevices;
   /** Null on Android. */
   apple: AppleDevice | null;
   location: LocationDevice;

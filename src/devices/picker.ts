@@ -11,6 +11,8 @@ export interface PickRequest {
   source: 'library' | 'camera';
   kinds: PickedMedia['kind'][];
   cropSquare?: boolean;
+  /** Binds only the camera. A video from the library can be of any length. */
+  maxRecordingS?: number;
 }
 
 export interface MediaPicker {

@@ -8,6 +8,15 @@ export const FEED_KEY = ['feed'];
 export const RUNNER_RUNS_KEY = ['runs', 'ofRunner'];
 export const runDetailKey = (id: string): string[] => ['runs', 'detail', id];
 
+/** The run as a list on the phone has it. */
+export function listedRun(queryClient: QueryClient, id: string): RunView | undefined {
+  return [FEED_KEY, RUNNER_RUNS_KEY]
+    .flatMap((queryKey) => queryClient.getQueriesData<RunPages>({ queryKey }))
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((run) => run.id === id);
+}
+
 function changeLists(queryClient: QueryClient, change: (runs: RunView[]) => RunView[]): void {
   for (const queryKey of [FEED_KEY, RUNNER_RUNS_KEY]) {
     patchQueries<RunPages>(queryClient, { queryKey }, (data) => ({

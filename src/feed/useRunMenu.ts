@@ -7,6 +7,7 @@ import { showFailure, showToast } from '@/src/store/toastStore';
 import { useRunRemoval } from './useRun';
 
 const OWNER_CHOICES = [
+  { value: 'card', label: 'Make a run card' },
   { value: 'edit', label: 'Edit run' },
   { value: 'remove', label: 'Delete run' },
 ] as const;
@@ -33,7 +34,7 @@ export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<
     const atStation = run.station ? `, and so does what it added at ${run.station.name}` : '';
     const isSure = await askFirst({
       title: 'Delete this run?',
-      message: `Its cheers and comments go with it${atStation}. This cannot be undone.`,
+      message: `Its cheers, comments and cards go with it${atStation}. This cannot be undone.`,
       label: 'Delete for good',
     });
     if (!isSure) return;
@@ -43,6 +44,7 @@ export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<
   }
 
   const actions = {
+    card: () => router.push(`/runs/${run.id}/card`),
     edit: () => router.push(`/runs/${run.id}/edit`),
     remove: () => void remove().catch(showFailure),
     mute,

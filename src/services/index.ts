@@ -3,6 +3,7 @@ import type { Devices } from '@/src/devices';
 import type { PushGateway } from '@/src/devices/push';
 import { createDepartures, type Departures } from './account/departures';
 import { createBasics, type Basics } from './basics';
+import { createCardOutbox, type CardOutbox } from './cards/cardOutbox';
 import { createContactSync, type ContactSync } from './contacts/contactSync';
 import { createOfflineMap, type OfflineMap } from './maps/offlineMap';
 import { onOpportunity } from './opportunities';
@@ -23,6 +24,7 @@ export interface Services extends Basics, RunServices {
   contactSync: ContactSync;
   offlineMap: OfflineMap;
   departures: Departures;
+  cardOutbox: CardOutbox;
 }
 
 /** Called once by an entry, outside React, since a headless start has no React tree. */
@@ -45,6 +47,7 @@ export function startServices(devices: Devices): Services {
     watchStations: createStationWatch(realtime),
     contactSync: createContactSync(basics),
     departures: createDepartures(basics),
+    cardOutbox: createCardOutbox(basics, runs.uploads, queryClient),
   };
 
   // If it fails, the stored account stands until the next opportunity.

@@ -3,6 +3,7 @@ import type { Devices } from '@/src/devices';
 import { createSocketPush } from '@/src/devices/native/push';
 import { serverUrl } from '../serverUrl';
 import { apple } from './apple';
+import { cards } from './cards';
 import { clock } from './clock';
 import { contacts } from './contacts';
 import { files } from './files';
@@ -26,6 +27,7 @@ export const previewDevices: Devices = {
   files,
   picker,
   share,
+  cards,
   apple,
   location,
   heartRate,

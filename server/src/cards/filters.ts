@@ -6,6 +6,14 @@ const HDR_TRANSFERS = { hlg: 'arib-std-b67', pq: 'smpte2084' };
 /** How bright a sheet of white paper is in HDR video, by ITU-R BT.2408. */
 const WHITE_NITS = 203;
 const PEAK_NITS = 1000;
+const DISPLAY_GAMMA = 2.4;
+const KNEE = 0.8;
+
+// Brings white to where standard video has it, and squeezes only what lies above the knee. As a
+// lookup table this is nearly free, while ffmpeg's `tonemap` adds a third to the whole rendering.
+const LEVEL = `val/maxval*${(PEAK_NITS / WHITE_NITS) ** (1 / DISPLAY_GAMMA)}`;
+const SQUEEZED = `${KNEE}+(1-${KNEE})*tanh((${LEVEL}-${KNEE})/(1-${KNEE}))`;
+const TONE_CURVE = `'maxval*if(lt(${LEVEL},${KNEE}),${LEVEL},${SQUEEZED})'`;
 
 const { width, height } = CARD_PX;
 
@@ -21,11 +29,10 @@ function toStandardColors({ colors }: VideoFacts): string[] {
   }
   const from = `tin=${HDR_TRANSFERS[colors]}:min=bt2020nc:pin=bt2020`;
   return [
-    `zscale=${width}:${height}:${from}:t=linear:p=bt709:npl=${WHITE_NITS}`,
-    'format=gbrpf32le',
-    // Leaves shadows and midtones as they are, and squeezes only the highlights.
-    `tonemap=mobius:param=0.6:desat=0:peak=${PEAK_NITS / WHITE_NITS}`,
-    'zscale=t=bt709:m=bt709:r=tv',
+    `zscale=${width}:${height}:${from}:t=bt709:p=bt709:npl=${PEAK_NITS}`,
+    'format=gbrp10le',
+    `lutrgb=r=${TONE_CURVE}:g=${TONE_CURVE}:b=${TONE_CURVE}`,
+    'zscale=m=bt709:r=tv',
   ];
 }
 

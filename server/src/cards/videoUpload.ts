@@ -1,6 +1,5 @@
 import { ApiError, notFound, type RunCard } from '@lamppost/core';
 import { and, eq } from 'drizzle-orm';
-import { accountErased, tidyUpIfErased } from '../accounts/erased';
 import { transaction, type Queryable } from '../db/database';
 import { cards } from '../db/schema';
 import { isOwnCard, removeWorkFiles, workFile, type CardKey } from '../media/cardStore';
@@ -36,7 +35,6 @@ async function storeAndQueue(ctx: Context, card: CardKey, upload: Upload): Promi
 /** The card may have been deleted during the upload, which is then the cause to name. */
 async function giveUp(ctx: Context, card: CardKey, error: unknown): Promise<never> {
   await removeWorkFiles(ctx, card);
-  if (await tidyUpIfErased(ctx, card.userId)) throw accountErased();
   await readCard(ctx, card);
   await deleteCard(ctx, card);
   throw error;

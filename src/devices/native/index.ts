@@ -5,6 +5,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Linking, Platform } from 'react-native';
 import type { Devices } from '..';
 import { apple } from './apple';
+import { capture } from './capture';
 import { contacts } from './contacts';
 import { files } from './files';
 import { observeForeground } from './foreground';
@@ -12,11 +13,13 @@ import { heartRate } from './heartRate';
 import { location } from './location';
 import { map } from './map';
 import { observeConnection } from './online';
+import { saveToPhotos } from './photoLibrary';
 import { picker } from './picker';
 import { createSocketPush } from './push';
 import { secureStorage } from './secureStorage';
 import { share } from './share';
 import { createSteps } from './steps';
+import { VideoLoop } from './videoLoop';
 
 export function createPhoneDevices(serverUrl: string): Devices {
   return {
@@ -32,6 +35,7 @@ export function createPhoneDevices(serverUrl: string): Devices {
     files,
     picker,
     share,
+    cards: { capture, saveToPhotos, VideoLoop },
     apple: Platform.OS === 'ios' ? apple : null,
     location,
     heartRate,

@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import type { MediaPicker } from '../picker';
 
 export const picker: MediaPicker = {
-  async pick({ source, kinds, cropSquare = false }) {
+  async pick({ source, kinds, cropSquare = false, maxRecordingS = 0 }) {
     if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
       return 'cameraDenied';
 
@@ -16,6 +16,7 @@ export const picker: MediaPicker = {
       allowsEditing: cropSquare,
       aspect: [1, 1],
       quality: 0.9,
+      videoMaxDuration: maxRecordingS,
     });
     const asset = assets?.[0];
     if (!asset) return 'canceled';

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { MakeCardButton } from '@/components/cards/MakeCardButton';
 import { Comments } from '@/components/feed/Comments';
 import { ReactionBar } from '@/components/feed/ReactionBar';
 import { RunMenuButton } from '@/components/feed/RunMenuButton';
@@ -21,7 +22,14 @@ export default function RunScreen(): ReactNode {
     <Screen
       fixed
       title="Run"
-      actions={run && <RunMenuButton run={run} onDeleted={goBack} />}
+      actions={
+        run && (
+          <>
+            {run.own && <MakeCardButton runId={run.id} />}
+            <RunMenuButton run={run} onDeleted={goBack} />
+          </>
+        )
+      }
       footer={run && <ReactionBar run={run} onSent={stick} />}
     >
       <ScrollView
