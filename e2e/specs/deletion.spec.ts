@@ -1,6 +1,7 @@
 import { accountsApi, DAY_MS, deletionApi } from '@lamppost/core';
 import { strFromU8, unzipSync } from 'fflate';
 import { DEMO_HOME } from '../../dev/demo/people';
+import { STRAP } from '../../dev/sensors/strap';
 import { onboard } from '../../dev/server/client';
 import { appleProof, deleteAccount, signInAgain } from '../../dev/testing/deletion';
 import { decideOn } from '../../dev/testing/moderation';
@@ -9,6 +10,7 @@ import { findTraces } from '../../dev/testing/traces';
 import { saveRun } from '../../dev/testing/tracks';
 import { connectContacts, signUpContact } from '../support/contacts';
 import { queueRun, signInAs, suspend, tracesOn, typeDeletionCode } from '../support/leaving';
+import { pairStrap } from '../support/sensors';
 import { expect, test } from '../support/test';
 
 const dayOf = (at) =>
@@ -46,6 +48,9 @@ test('deletion: the app’s flow leaves no trace on the phone, nor in 14 days on
   await phone.openTab('Friends');
   await connectContacts(phone);
   await expect(phone.text(contact.name).first()).toBeVisible();
+  await phone.go('/settings/heart-rate');
+  await phone.tap('Search for sensors');
+  await pairStrap(phone);
   await queueRun(phone, 'Queued marker');
   const openRunId = await phone.page.evaluate(async () => {
     await preview.services.recorder.start();
@@ -58,6 +63,7 @@ test('deletion: the app’s flow leaves no trace on the phone, nor in 14 days on
     'cached station': station.name,
     'queued run': 'Queued marker',
     'open run, which only the journal holds': openRunId,
+    'paired sensor': STRAP.name,
     'map tile': '/dark/',
   };
   await expect.poll(() => tracesOn(phone, markers)).toEqual(Object.keys(markers).sort());

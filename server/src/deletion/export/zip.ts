@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
@@ -17,7 +17,7 @@ export async function* zipOf(
   fill: (add: AddFile) => Promise<void>,
 ): AsyncIterable<Buffer> {
   const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
+  const output = zip.outputStream.pipe(new PassThrough());
   const reading = new AbortController();
   const fail = (error: unknown): void => void output.destroy(error as Error);
 
