@@ -23,8 +23,7 @@ export const NOTIFICATION_WORDING: Record<NotificationKind, string> = {
 /** What a notification says and opens, in the inbox and as a push. */
 export function notificationMessage({ kind, actor, runId }: NotificationSubject): PushMessage {
   if (!actor) return { text: NOTIFICATION_WORDING[kind], path: '/settings/discovery' };
-  return {
-    text: `${actor.displayName} ${NOTIFICATION_WORDING[kind]}`,
-    path: runId === null ? `/runners/${actor.id}` : `/runs/${runId}`,
-  };
+  const text = `${actor.displayName} ${NOTIFICATION_WORDING[kind]}`;
+  if (runId === null) return { text, path: `/runners/${actor.id}` };
+  return { text, path: `/runs/${runId}${kind === 'comment' ? '?show=comments' : ''}` };
 }

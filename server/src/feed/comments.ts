@@ -6,7 +6,7 @@ import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import type { Limit } from '../platform/limits';
 import { timeBound, toPage, type TimeBound } from '../platform/paging';
-import { commentVisible, holdRunner, notBlocked, runnerJson } from '../visibility';
+import { commentVisible, holdRunner, runnerJson } from '../visibility';
 import { recountReactions } from './recount';
 import { ownerOfVisibleRun, type RunAndViewer } from './visibleRun';
 
@@ -25,13 +25,12 @@ const selectComments = sql`
   select comments.id, comments.text, comments.created_at as "createdAt", ${runnerJson()} as author
   from comments join users on users.id = comments.user_id`;
 
-// Across a block, the run's owner can neither see a comment nor delete it, so nobody is shown it.
 const commentsBefore = statement<RunAndViewer & TimeBound & { ownerId: string }, RunComment>(
   ({ runId, viewerId, ownerId, boundAt, boundId }) => sql`
     ${selectComments}
     where comments.run_id = ${runId}
       and (comments.created_at, comments.id) < (${boundAt}::timestamptz, ${boundId}::uuid)
-      and ${commentVisible(viewerId)} and ${notBlocked(ownerId, sql`users.id`)}
+      and ${commentVisible(viewerId, ownerId)}
     order by comments.created_at desc, comments.id desc
     limit ${PAGE_SIZE + 1}`,
 );

@@ -42,7 +42,7 @@ const FIND_TARGET: Record<TargetType, FindTarget> = {
       join users on users.id = comments.user_id
       join runs on runs.id = comments.run_id
       join users owners on owners.id = runs.user_id
-      where comments.id = ${id} and ${commentVisible(viewerId)}
+      where comments.id = ${id} and ${commentVisible(viewerId, sql`owners.id`)}
         and ${runVisible(viewerId, 'runs', 'owners')}
       for key share of comments`,
   ),

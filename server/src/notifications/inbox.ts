@@ -32,7 +32,7 @@ function standing(viewer: RunnerId): SQL {
       when 'request' then ${followState(actor, viewer)} <> 'none'
       when 'approval' then ${isFollowing(viewer, actor)}
       when 'cheer' then (select true from cheers where run_id = n.run_id and user_id = n.actor_id)
-      when 'comment' then ${commentVisible(viewer)}
+      when 'comment' then ${commentVisible(viewer, viewer)}
     end`;
 }
 

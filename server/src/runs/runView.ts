@@ -1,6 +1,6 @@
 import { paceOf, type RunView } from '@lamppost/core';
 import { sql, type SQL } from 'drizzle-orm';
-import { runnerJson, type RunnerId } from '../visibility';
+import { commenterNotBlocked, isPresent, runnerJson, type RunnerId } from '../visibility';
 
 export type RunViewRow = Omit<RunView, 'avgPaceSPerKm'>;
 
@@ -18,8 +18,15 @@ export function safelyMasked(route: SQL, runs = 'runs', users = 'users'): SQL {
  */
 export function runViewColumns(viewer: RunnerId, runs = 'runs', users = 'users'): SQL {
   const run = sql.identifier(runs);
-  const count = (column: string): SQL =>
-    sql`coalesce((select _n.${sql.identifier(column)} from reaction_counts _n where _n.run_id = ${run}.id), 0)`;
+  const count = (figure: SQL): SQL =>
+    sql`coalesce((select ${figure} from reaction_counts _n where _n.run_id = ${run}.id), 0)`;
+  // Blocks differ by viewer, so the stored count cannot allow for them.
+  const blockedComments = sql`(
+    select count(*) from comments _k
+    where _n.comment_count > 0 and _k.run_id = _n.run_id and not _k.hidden
+      and not ${commenterNotBlocked(viewer, sql`${run}.user_id`, sql`_k.user_id`)}
+      and ${isPresent(sql`_k.user_id`)}
+  )`;
   // As "exists", the planner would read all of the viewer's cheers for each page.
   const ownCheer = sql`(select true from cheers _c where _c.run_id = ${run}.id and _c.user_id = ${viewer})`;
   return sql`
@@ -33,8 +40,8 @@ export function runViewColumns(viewer: RunnerId, runs = 'runs', users = 'users')
       from stations _s where _s.id = ${run}.station_id and _s.status = 'active'
     ) as station,
     to_json(${safelyMasked(sql`${run}.sketch`, runs, users)}) as sketch,
-    ${count('cheer_count')} as "cheerCount",
-    ${count('comment_count')} as "commentCount",
+    ${count(sql`_n.cheer_count`)} as "cheerCount",
+    ${count(sql`_n.comment_count - ${blockedComments}`)} as "commentCount",
     ${ownCheer} is not null as cheered`;
 }
 

@@ -75,7 +75,13 @@ export function runCounted(runs = 'runs', users = 'users'): SQL {
   return sql`(${table(runs)}.credited_m > 0 and not ${table(runs)}.hidden and ${table(users)}.present)`;
 }
 
-/** `users` is the comment's author. Its run must be visible too. */
-export function commentVisible(viewer: RunnerId, comments = 'comments', users = 'users'): SQL {
-  return sql`(not ${table(comments)}.hidden and ${runnerVisible(viewer, users)})`;
+/** Across a block, a run's owner can neither see a comment nor delete it, so nobody is shown it. */
+export function commenterNotBlocked(viewer: RunnerId, owner: RunnerId, author: RunnerId): SQL {
+  return sql`(${notBlocked(viewer, author)} and ${notBlocked(owner, author)})`;
+}
+
+/** `users` is the comment's author, and `owner` the run's. The run must be visible too. */
+export function commentVisible(viewer: RunnerId, owner: RunnerId): SQL {
+  return sql`(not comments.hidden and users.present
+    and ${commenterNotBlocked(viewer, owner, sql`users.id`)})`;
 }

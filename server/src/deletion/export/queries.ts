@@ -40,7 +40,7 @@ export const commentsWritten = reactionsOf(
 export const commentsReceived = (userId: string): SQL => sql`
   select comments.created_at as at, ${otherRunner}, comments.text, runs.id as "runId"
   from runs join comments on comments.run_id = runs.id join users on users.id = comments.user_id
-  where runs.user_id = ${userId} and users.id <> ${userId} and ${commentVisible(userId)}
+  where runs.user_id = ${userId} and users.id <> ${userId} and ${commentVisible(userId, userId)}
   order by comments.created_at`;
 
 const followsBy =

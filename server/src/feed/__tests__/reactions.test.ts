@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { feedApi, followingApi, notificationsApi, runsApi } from '@lamppost/core';
+import {
+  feedApi,
+  followingApi,
+  notificationMessage,
+  notificationsApi,
+  runsApi,
+} from '@lamppost/core';
 import { cheerOn, commentOn } from '@lamppost/dev/testing/reactions';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 import { afterAll, expect, test } from 'vitest';
+import { transaction } from '../../db/database';
+import { changeStanding } from '../../standing/changeStanding';
+import { setCommentHidden } from '../commentRemoval';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -98,17 +107,51 @@ test('losing a follow ends access to a run’s cheers and comments at once', asy
     await expect(attempt()).rejects.toMatchObject({ code: 'notFound' });
 });
 
-test('a block hides comments between the two, and from everyone on the blocker’s run', async () => {
+test('a block takes comments out of list and count for the two, and for all on their runs', async () => {
   const { mia, nora, jon, run, params } = await runOfMia();
+  await nora.call(followingApi.follow, { body: { runnerId: mia.id } });
   await commentOn(jon, run, 'Slow');
+  const hidden = await commentOn(jon, run, 'Rude');
+  await transaction(server.ctx.db, (tx) => setCommentHidden(tx, hidden.id, true));
+
+  async function expectSeenBy(viewer, texts) {
+    const { items } = await viewer.call(feedApi.feed, { query: {} });
+    const detail = await viewer.call(runsApi.detail, { params });
+    expect(await textsSeenBy(viewer, params)).toEqual(texts);
+    expect([items[0].commentCount, detail.commentCount]).toEqual([texts.length, texts.length]);
+  }
 
   await nora.call(followingApi.block, { params: { id: jon.id } });
-  expect(await textsSeenBy(nora, params)).toEqual([]);
-  expect(await textsSeenBy(mia, params)).toEqual(['Slow']);
+  await expectSeenBy(nora, []);
+  await expectSeenBy(mia, ['Slow']);
 
+  await jon.call(followingApi.block, { params: { id: mia.id } });
+  await expectSeenBy(nora, []);
   await nora.call(followingApi.unblock, { params: { id: jon.id } });
+  await expectSeenBy(nora, []);
+  await expectSeenBy(mia, []);
+
+  await jon.call(followingApi.unblock, { params: { id: mia.id } });
+  await expectSeenBy(nora, ['Slow']);
+
   await mia.call(followingApi.block, { params: { id: jon.id } });
-  expect(await textsSeenBy(nora, params)).toEqual([]);
+  await transaction(server.ctx.db, (tx) =>
+    changeStanding(server.ctx, tx, jon.id, { suspendedAt: 1 }),
+  );
+  await expectSeenBy(mia, []);
+});
+
+test('a comment’s notification opens the run at its comments, and a cheer’s at its top', async () => {
+  const { mia, nora, run } = await runOfMia();
+  await cheerOn(nora, run);
+  await commentOn(nora, run, 'Strong!');
+
+  const { items } = await mia.call(notificationsApi.inbox, { query: {} });
+  const paths = items.map((item) => [item.kind, notificationMessage(item).path]);
+  expect(Object.fromEntries(paths)).toEqual({
+    cheer: `/runs/${run.id}`,
+    comment: `/runs/${run.id}?show=comments`,
+  });
 });
 
 test('comments stop at the limit, and page without repeats or holes at equal times', async () => {

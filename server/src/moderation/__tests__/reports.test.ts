@@ -84,6 +84,9 @@ test('what a runner cannot see answers as if it were not there', async () => {
   await jon.call(followingApi.block, { params: { id: eva.id } });
   await refused(report(eva, 'runner', jon), 'notFound');
   await refused(report(eva, 'comment', comment), 'notFound');
+  await jon.call(followingApi.unblock, { params: { id: eva.id } });
+  await mia.call(followingApi.block, { params: { id: jon.id } });
+  await refused(report(eva, 'comment', comment), 'notFound');
   await refused(report(eva, 'station', run), 'notFound');
   await report(mia, 'station', station);
   await decideOn(moderator, station, 'hide');
