@@ -18,7 +18,7 @@ export function Comments({ run, onEarlier }: { run: RunView; onEarlier: () => vo
 
   function showEarlier(): void {
     onEarlier();
-    void query.fetchNextPage();
+    void query.loadMore();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { formatKm } from '@lamppost/core';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -9,7 +9,9 @@ import { CHART_SECTIONS, chartScale } from '@/src/feed/chartScale';
 import { fonts, themedStyles, usePalette } from '@/src/theme';
 
 const PLOT_HEIGHT = 96;
-const AXIS_WIDTH = 42;
+
+/** The axis' labels grow with the system's text size, and the chart would cut them short. */
+const useAxisWidth = (): number => 42 * useWindowDimensions().fontScale;
 
 export interface ChartKind {
   title: string;
@@ -31,6 +33,7 @@ const measuredOf = (series: PlotProps['series']): number[] =>
 function Plot({ kind, series, width }: PlotProps & { width: number }): ReactNode {
   const styles = useStyles();
   const colors = usePalette();
+  const axisWidth = useAxisWidth();
   const { scale, data } = useMemo(() => {
     const scale = chartScale(measuredOf(series), kind.grain, kind.leastOnTop);
     const data = series.map((value) => ({
@@ -46,7 +49,7 @@ function Plot({ kind, series, width }: PlotProps & { width: number }): ReactNode
       maxValue={scale.span}
       noOfSections={CHART_SECTIONS}
       yAxisLabelTexts={scale.ticks.map((tick) => kind.format(tick))}
-      width={width - AXIS_WIDTH}
+      width={width - axisWidth}
       height={PLOT_HEIGHT}
       adjustToWidth
       initialSpacing={0}
@@ -59,7 +62,7 @@ function Plot({ kind, series, width }: PlotProps & { width: number }): ReactNode
       xAxisColor={colors.border}
       xAxisLabelsHeight={0}
       yAxisThickness={0}
-      yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelWidth={axisWidth}
       yAxisTextStyle={styles.tick}
     />
   );
@@ -73,6 +76,7 @@ export function RunChart({
 }: PlotProps & { distanceM: number }): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const axisWidth = useAxisWidth();
   const measured = measuredOf(series);
   if (measured.length < 2) return null;
 
@@ -92,7 +96,7 @@ export function RunChart({
         <View style={styles.plot}>
           {width > 0 && <Plot kind={kind} series={series} width={width} />}
         </View>
-        <Row style={[styles.spread, styles.distances]}>
+        <Row style={[styles.spread, { paddingLeft: axisWidth }]}>
           <Text style={styles.tick}>0</Text>
           <Text style={styles.tick}>{formatKm(distanceM / 2, 1)}</Text>
           <Text style={styles.tick}>{formatKm(distanceM, 1)} km</Text>
@@ -105,6 +109,5 @@ export function RunChart({
 const useStyles = themedStyles((colors) => ({
   spread: { justifyContent: 'space-between', flexWrap: 'wrap' },
   plot: { height: PLOT_HEIGHT + 14 },
-  distances: { paddingLeft: AXIS_WIDTH },
   tick: { fontFamily: fonts.regular, fontSize: 12, color: colors.muted },
 }));

@@ -51,7 +51,7 @@ export function PagedList<Item>({
       }
       ListHeaderComponent={
         <Column gap="lg" style={(Boolean(header) || isStale) && styles.spaced}>
-          {isStale && <StaleBanner query={query} />}
+          {isStale && <StaleBanner query={{ ...query, refetch: query.startOver }} />}
           {header}
         </Column>
       }
@@ -61,14 +61,13 @@ export function PagedList<Item>({
           {query.isFetchingNextPage && <Spinner />}
           {query.isFetchNextPageError && (
             <QueryFallback
-              query={{ data: undefined, error: query.error, refetch: query.fetchNextPage }}
+              query={{ data: undefined, error: query.error, refetch: query.loadMore }}
             />
           )}
         </>
       }
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isError)
-          void query.fetchNextPage();
+        if (!query.isFetchNextPageError) void query.loadMore();
       }}
       viewabilityConfig={MOSTLY_IN_VIEW}
       onViewableItemsChanged={
@@ -78,7 +77,7 @@ export function PagedList<Item>({
       refreshing={isPulled}
       onRefresh={() => {
         setPulled(true);
-        void query.refetch().finally(() => setPulled(false));
+        void query.startOver().finally(() => setPulled(false));
       }}
       // New items come in at the top, where the runner should see them.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,7 +2,7 @@ import type { Page, RunDetail, RunView } from '@lamppost/core';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { patchQueries } from '@/src/services/patchQueries';
 
-export type RunPages = InfiniteData<Page<RunView>>;
+type RunPages = InfiniteData<Page<RunView>>;
 
 export const FEED_KEY = ['feed'];
 export const RUNNER_RUNS_KEY = ['runs', 'ofRunner'];

@@ -1,8 +1,8 @@
-import { feedApi, type Cheers, type RunView } from '@lamppost/core';
+import { feedApi, hasErrorCode, type Cheers, type RunView } from '@lamppost/core';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useServices } from '@/src/hooks/useServices';
 import { showFailure } from '@/src/store/toastStore';
-import { changeRun } from './runCache';
+import { changeRun, dropRun } from './runCache';
 
 interface Wish {
   id: string;
@@ -21,7 +21,10 @@ export function useCheer(run: RunView): Cheers & { toggle: () => void } {
     mutationFn: ({ id, cheered }: Wish) =>
       api.call(cheered ? feedApi.cheer : feedApi.uncheer, { params: { id } }),
     onSuccess: (cheers, { id }) => changeRun(queryClient, id, cheers),
-    onError: showFailure,
+    onError(error, { id }) {
+      showFailure(error);
+      if (hasErrorCode(error, 'notFound')) dropRun(queryClient, id);
+    },
   });
   // A recycled row changes its run, and this hook would not notice a changed filter.
   const wishes = useMutationState({

@@ -1,11 +1,4 @@
-import {
-  feedApi,
-  hasErrorCode,
-  type Page,
-  type RunComment,
-  type RunDetail,
-  type RunView,
-} from '@lamppost/core';
+import { feedApi, hasErrorCode, type Page, type RunComment, type RunView } from '@lamppost/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
@@ -14,7 +7,7 @@ import { useServices } from '@/src/hooks/useServices';
 import { useAccount } from '@/src/store/accountStore';
 import { choose, type DialogChoice } from '@/src/store/dialogStore';
 import { showFailure } from '@/src/store/toastStore';
-import { changeRun, runDetailKey } from './runCache';
+import { runDetailKey } from './runCache';
 
 export function useComments(id: string): Pages<Page<RunComment>> {
   const { api } = useServices();
@@ -27,14 +20,12 @@ export function useComments(id: string): Pages<Page<RunComment>> {
   return comments;
 }
 
-/** Fetches a run's comments and their count again, and passes the count on to the lists. */
+/** Fetches a run's comments and their count again. */
 export async function refreshComments(queryClient: QueryClient, runId: string): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: ['comments', runId] }),
     queryClient.invalidateQueries({ queryKey: runDetailKey(runId) }),
   ]);
-  const { data, error } = queryClient.getQueryState<RunDetail>(runDetailKey(runId)) ?? {};
-  if (data && !error) changeRun(queryClient, runId, { commentCount: data.commentCount });
 }
 
 export function useCommentMenu(run: RunView): (comment: RunComment) => Promise<void> {

@@ -1,7 +1,9 @@
 import {
+  hasErrorCode,
   parseOrRefuse,
   runFormSchema,
   runsApi,
+  runViewSchema,
   type RunDetail,
   type RunForm,
 } from '@lamppost/core';
@@ -11,18 +13,27 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { useServices } from '@/src/hooks/useServices';
 import { runDetailKey, changeRun, dropRun } from './runCache';
 
+/** The lists learn what it learns, since a long one is not fetched again on the way back. */
 export function useRun(id: string): UseQueryResult<RunDetail> {
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const run = useQuery({
     queryKey: runDetailKey(id),
     queryFn: () => api.call(runsApi.detail, { params: { id } }),
     staleTime: 0,
   });
   useRefetchOnReturn(run.refetch);
+
+  const { data, error, isFetching } = run;
+  useEffect(() => {
+    if (isFetching) return;
+    if (hasErrorCode(error, 'notFound')) dropRun(queryClient, id);
+    if (data && !error) changeRun(queryClient, id, runViewSchema.parse(data));
+  }, [data, error, id, isFetching, queryClient]);
   return run;
 }
 

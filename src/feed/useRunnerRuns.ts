@@ -1,7 +1,6 @@
 import { runsApi, type Page, type RunView, type WeekTotal } from '@lamppost/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
-import { useCallback } from 'react';
 import { usePages, type Pages } from '@/src/hooks/usePages';
 import { useRefetchOnReturn } from '@/src/hooks/useRefetchOnReturn';
 import { useServices } from '@/src/hooks/useServices';
@@ -10,7 +9,7 @@ import { useAccount } from '@/src/store/accountStore';
 import { RUNNER_RUNS_KEY } from './runCache';
 
 interface RunnerRuns {
-  /** Refetching the runs refetches the weeks too. */
+  /** A pull on the runs refetches the weeks too. */
   runs: Pages<Page<RunView>>;
   weeks: UseQueryResult<WeekTotal[]>;
 }
@@ -32,11 +31,8 @@ export function useRunnerRuns(id: string): RunnerRuns {
       (await api.call(runsApi.weeklyTotals, { params: { id }, query: { timezone } })).weeks,
   });
 
-  const [refetchRuns, refetchWeeks] = [runs.refetch, weeks.refetch];
-  const refetch = useCallback(() => {
-    void refetchWeeks();
-    return refetchRuns();
-  }, [refetchRuns, refetchWeeks]);
-  useRefetchOnReturn(refetch);
-  return { runs: { ...runs, refetch }, weeks };
+  useRefetchOnReturn(runs.freshen);
+  useRefetchOnReturn(weeks.refetch);
+  const startOver = (): Promise<unknown> => Promise.all([runs.startOver(), weeks.refetch()]);
+  return { runs: { ...runs, startOver }, weeks };
 }

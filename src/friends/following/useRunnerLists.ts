@@ -20,7 +20,7 @@ export function useFollowList(list: FollowList, id: string): Pages<Page<Person>>
   const pages = useRunnerPages(runnerKeys.followList(list, id), (cursor) =>
     api.call(followingApi[list], { params: { id }, query: { cursor } }),
   );
-  useRefetchOnReturn(pages.refetch);
+  useRefetchOnReturn(pages.freshen);
   return pages;
 }
 
