@@ -71,7 +71,8 @@ function parseJson(json: string): unknown {
 /** Row by row, so that the first bad one ends the work. */
 function parseRows<Row extends z.ZodType>(row: Row, given: unknown[]): z.output<Row>[] {
   if (given.length > MAX_TRACK_POINTS) throw tooManyPoints();
-  return given.map((value) => parse(row, value));
+  // Parsing with our own messages takes twice as long, so only a bad row gets them.
+  return given.map((value) => row.safeParse(value).data ?? parse(row, value));
 }
 
 const rounded = (value: number, perUnit: number): number => Math.round(value * perUnit) / perUnit;

@@ -37,9 +37,10 @@ export function timelineOf(track: Track): TimelinePoint[][] {
     const [elapsedS, movingS] = [elapsed(point.fix.t).clockS, moving(point.fix.t).clockS];
     if (startsStretch(point)) stretches.push([]);
     stretches.at(-1)?.push({
-      ...point.fix,
       bpm: average(elapsedS - 0.5, elapsedS + 0.5) ?? average(elapsedS - BEAT_LASTS_S, elapsedS),
       cadenceSpm: cadence(movingS, movingS),
+      // Last, since V8 is many times slower at adding to a copy than at copying into a literal.
+      ...point.fix,
     });
   }
   return stretches.filter((stretch) => stretch.length > 1);
