@@ -6,6 +6,7 @@ import type { Pages } from '@/src/hooks/usePages';
 import { space } from '@/src/theme';
 import { CardSlice } from './Card';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { QueryFallback, shownData, Spinner, StaleBanner } from './QueryStates';
 
 interface PagedListProps<Item> {
@@ -49,6 +50,7 @@ export function PagedList<Item>({
           </CardSlice>
         )
       }
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <Column gap="lg" style={(Boolean(header) || isStale) && styles.spaced}>
           {isStale && <StaleBanner query={{ ...query, refetch: query.startOver }} />}
