@@ -118,6 +118,9 @@ test('the owner reads a run’s comments, edits it and deletes it', async ({ ser
   await phone.tap(/^Morning run/);
   await expect(phone.text('Checked in and added 3.40 km')).toBeVisible();
   await expect(phone.role('rowheader')).toHaveText(['1', '2', '3', /0\.40\s*Partial/]);
+  await commentOn(nora, run, 'Well done!');
+  await phone.tap('View');
+  await expect(phone.text('Well done!')).toBeInViewport();
   await phone.tap('Show earlier comments');
   await expect(phone.role('article').first()).toContainText('Lap 1.');
 
@@ -134,6 +137,7 @@ test('the owner reads a run’s comments, edits it and deletes it', async ({ ser
     'isn’t available',
   );
 
+  await phone.type('Comment', 'Half a thought');
   await phone.tap('Run options');
   await phone.answerDialog('Delete run');
   await phone.answerDialog('Delete for good');

@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
 interface StickToEnd {
@@ -11,14 +11,20 @@ interface StickToEnd {
  * Keeps a scroll view at its end while content loads above it or the keyboard opens below it, until
  * the runner scrolls away.
  */
-export function useStickToEnd(fromTheStart: boolean): StickToEnd {
+export function useStickToEnd(isAskedFor: boolean): StickToEnd {
   const ref = useRef<ScrollView>(null);
-  const isStuck = useRef(fromTheStart);
+  const isStuck = useRef(isAskedFor);
   const lastOffset = useRef(0);
 
   function follow(): void {
     if (isStuck.current) ref.current?.scrollToEnd({ animated: false });
   }
+
+  useEffect(() => {
+    if (!isAskedFor) return;
+    isStuck.current = true;
+    follow();
+  }, [isAskedFor]);
 
   return {
     scrollProps: {

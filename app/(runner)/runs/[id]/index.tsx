@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MakeCardButton } from '@/components/cards/MakeCardButton';
 import { Comments } from '@/components/feed/Comments';
@@ -18,6 +18,12 @@ export default function RunScreen(): ReactNode {
   const run = shownData(query);
   const { scrollProps, stick, release } = useStickToEnd(show === 'comments');
 
+  // Leaves only after the render that drops a half-written comment, and its guard with it.
+  const [isDeleted, setDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
+
   return (
     <Screen
       fixed
@@ -26,11 +32,11 @@ export default function RunScreen(): ReactNode {
         run && (
           <>
             {run.own && <MakeCardButton runId={run.id} />}
-            <RunMenuButton run={run} onDeleted={goBack} />
+            <RunMenuButton run={run} onDeleted={() => setDeleted(true)} />
           </>
         )
       }
-      footer={run && <ReactionBar run={run} onSent={stick} />}
+      footer={run && !isDeleted && <ReactionBar run={run} onSent={stick} />}
     >
       <ScrollView
         tabIndex={0}
