@@ -1,4 +1,4 @@
-import type { Person } from '@lamppost/core';
+import { inSentence, type Person } from '@lamppost/core';
 import { router } from 'expo-router';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
@@ -75,7 +75,7 @@ export function FollowListScreen({
             <Text variant="small" tone="muted">
               {list === 'followers'
                 ? `Runners who follow ${ownerName}`
-                : `Runners whom ${ownerName} follows`}
+                : `Runners whom ${inSentence(ownerName)} follows`}
               , except any who keep out of lists.
             </Text>
           )

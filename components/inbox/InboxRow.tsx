@@ -1,4 +1,9 @@
-import { NOTIFICATION_WORDING, notificationMessage, type InboxItem } from '@lamppost/core';
+import {
+  inSentence,
+  NOTIFICATION_WORDING,
+  notificationMessage,
+  type InboxItem,
+} from '@lamppost/core';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
@@ -13,7 +18,8 @@ const MOST_QUOTED = 80;
 
 function quoted(excerpt: string): string {
   const characters = Array.from(excerpt.replace(/\s+/g, ' '));
-  return `“${characters.slice(0, MOST_QUOTED).join('')}${characters.length > MOST_QUOTED ? '…' : ''}”`;
+  const start = inSentence(characters.slice(0, MOST_QUOTED).join(''));
+  return `“${start}${characters.length > MOST_QUOTED ? '…' : ''}”`;
 }
 
 function Detail({ item, now }: { item: InboxItem; now: number }): ReactNode {

@@ -1,4 +1,4 @@
-import type { RunnerProfile } from '@lamppost/core';
+import { inSentence, type RunnerProfile } from '@lamppost/core';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
@@ -36,7 +36,7 @@ function RequestCard({ profile }: Props): ReactNode {
   const act = useRelationshipAction(profile);
   return (
     <Card>
-      <Text variant="strong">{profile.displayName} wants to follow you</Text>
+      <Text variant="strong">{inSentence(profile.displayName)} wants to follow you</Text>
       <Row gap="sm">
         <Column fill>
           <Button label="Approve" size="small" onPress={() => act('approve')} />

@@ -1,4 +1,10 @@
-import { formatNumber, NO_VALUE, type Runner, type RunnerProfile } from '@lamppost/core';
+import {
+  formatNumber,
+  inSentence,
+  NO_VALUE,
+  type Runner,
+  type RunnerProfile,
+} from '@lamppost/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
@@ -28,7 +34,7 @@ function FollowCount({ runner, list }: { runner: Shown; list: FollowList }): Rea
   const Mark = isLocked ? Lock : ChevronRight;
 
   function open(): void {
-    if (isLocked) showToast(`${runner.displayName} shows this list only to followers.`);
+    if (isLocked) showToast(`${inSentence(runner.displayName)} shows this list only to followers.`);
     else router.push(`/runners/${runner.id}/${list}`);
   }
 

@@ -1,4 +1,10 @@
-import { formatKm, UNCOUNTED_SENTENCES, whyIneligible, type RunAnalysis } from '@lamppost/core';
+import {
+  formatKm,
+  inSentence,
+  UNCOUNTED_SENTENCES,
+  whyIneligible,
+  type RunAnalysis,
+} from '@lamppost/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -18,7 +24,7 @@ export function RunVerdict({ run, analysis }: { run: OpenRun; analysis: RunAnaly
   return (
     <Banner
       icon={MapPin}
-      text={`Saving adds ${formatKm(analysis.distanceM)} km to ${station.name}.`}
+      text={`Saving adds ${formatKm(analysis.distanceM)} km to ${inSentence(station.name)}.`}
     />
   );
 }

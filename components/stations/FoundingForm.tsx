@@ -1,4 +1,5 @@
 import {
+  inSentence,
   messageOf,
   metersBetween,
   PIN_REACH_M,
@@ -57,7 +58,7 @@ export function FoundingForm({ runner }: { runner: LatLon }): ReactNode {
         <Card variant="rows" role="alert">
           <ListRow
             icon={MapPin}
-            title={`${inTheWay.name} is ${formatAway(metersBetween(pin, inTheWay))} away`}
+            title={`${inSentence(inTheWay.name)} is ${formatAway(metersBetween(pin, inTheWay))} away`}
             detail={`A new station must be more than ${STATION_SPACING_M} m from any other.`}
           />
         </Card>

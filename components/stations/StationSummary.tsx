@@ -1,4 +1,4 @@
-import { formatKm, formatWait, SECOND_MS, type StationDetail } from '@lamppost/core';
+import { formatKm, formatWait, inSentence, SECOND_MS, type StationDetail } from '@lamppost/core';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -16,7 +16,8 @@ export function StationSummary({ station }: { station: StationDetail }): ReactNo
   const { neighborhood, founder, resetsAt } = station;
   const facts = [
     neighborhood,
-    founder && `founded by ${founder === 'former' ? 'former runner' : founder.displayName}`,
+    founder &&
+      `founded by ${founder === 'former' ? 'former runner' : inSentence(founder.displayName)}`,
     `resets in ${formatWait(resetsAt - now)}`,
   ]
     .filter(Boolean)

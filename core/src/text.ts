@@ -3,6 +3,8 @@ import { z } from 'zod';
 // PostgreSQL cannot store NUL or half of a surrogate pair, and the other controls show as nothing.
 const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 const VISIBLE = /[^\p{C}\p{Z}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
+const TURNS_DIRECTION =
+  /[\u0590-\u08FF\u200F\u202A-\u202E\u2066-\u2069\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
 
 /** Counts code points, which the phone, the server and PostgreSQL all count alike. */
 export function characterCount(text: string): number {
@@ -15,6 +17,13 @@ export function tidyLine(text: string): string {
 
 export function tidyLines(text: string): string {
   return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+}
+
+/** Isolates typed text that would turn the sentence around it, as right-to-left names do. */
+export function inSentence(typed: string): string {
+  if (!TURNS_DIRECTION.test(typed)) return typed;
+  // An isolate of its own could close ours early, or take its end.
+  return `\u200E\u2068${typed.replace(/[\u2066-\u2069]/g, '')}\u2069`;
 }
 
 interface TextRule {

@@ -1,4 +1,4 @@
-import type { RunView } from '@lamppost/core';
+import { inSentence, type RunView } from '@lamppost/core';
 import { router } from 'expo-router';
 import { useRelationshipAction } from '@/src/friends/following/useRelationshipAction';
 import { useAccount } from '@/src/store/accountStore';
@@ -23,7 +23,7 @@ export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<
   const act = useRelationshipAction(run.runner);
 
   function mute(): void {
-    showToast(`${run.runner.displayName}’s runs won’t show in your feed.`, {
+    showToast(`${inSentence(run.runner.displayName)}’s runs won’t show in your feed.`, {
       label: 'Undo',
       onPress: () => void act('unmute'),
     });
@@ -31,7 +31,9 @@ export function useRunMenu(run: RunView, onDeleted?: () => void): () => Promise<
   }
 
   async function remove(): Promise<void> {
-    const atStation = run.station ? `, and so does what it added at ${run.station.name}` : '';
+    const atStation = run.station
+      ? `, and so does what it added at ${inSentence(run.station.name)}`
+      : '';
     const isSure = await askFirst({
       title: 'Delete this run?',
       message: `Its cheers, comments and cards go with it${atStation}. This cannot be undone.`,

@@ -1,6 +1,7 @@
 import {
   CHECK_IN_RADIUS_M,
   formatKm,
+  inSentence,
   isAccurate,
   metersBetween,
   type Station,
@@ -24,13 +25,13 @@ export function checkInOutlook(
     const away = formatAway(Math.max(distanceM, CHECK_IN_RADIUS_M + 1));
     return {
       checksIn: false,
-      title: `${station.name} is ${away} away`,
+      title: `${inSentence(station.name)} is ${away} away`,
       detail: `Start within ${CHECK_IN_RADIUS_M} m to check in`,
     };
   }
   return {
     checksIn: true,
-    title: `Checks in at ${station.name}`,
+    title: `Checks in at ${inSentence(station.name)}`,
     detail: `${formatAway(distanceM)} away · ${isAccurate(position) ? 'GPS ready' : 'GPS is still weak'}`,
   };
 }

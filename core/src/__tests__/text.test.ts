@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { displayNameSchema, parseOrRefuse, typedText } from '..';
+import { displayNameSchema, inSentence, parseOrRefuse, typedText } from '..';
+
+test.each([
+  ['Zoë 🏃‍♀️ 李', 'Zoë 🏃‍♀️ 李'],
+  ['ليلى', '\u200E\u2068ليلى\u2069'],
+  ['רות', '\u200E\u2068רות\u2069'],
+  ['a\u2069\u202Eb\u2067', '\u200E\u2068a\u202Eb\u2069'],
+])('a name keeps its direction to itself in a sentence (%#)', (name, expected) => {
+  expect(inSentence(name)).toBe(expected);
+});
 
 test.each([
   ['  Mia \u00a0 Kaiser\n', 'Mia Kaiser'],

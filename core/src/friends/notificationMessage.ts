@@ -1,6 +1,7 @@
 import type { Runner } from '../api/common';
 import type { PushMessage } from '../api/events';
 import type { NotificationKind } from '../api/notifications';
+import { inSentence } from '../text';
 
 export interface NotificationSubject {
   kind: NotificationKind;
@@ -23,7 +24,7 @@ export const NOTIFICATION_WORDING: Record<NotificationKind, string> = {
 /** What a notification says and opens, in the inbox and as a push. */
 export function notificationMessage({ kind, actor, runId }: NotificationSubject): PushMessage {
   if (!actor) return { text: NOTIFICATION_WORDING[kind], path: '/settings/discovery' };
-  const text = `${actor.displayName} ${NOTIFICATION_WORDING[kind]}`;
+  const text = `${inSentence(actor.displayName)} ${NOTIFICATION_WORDING[kind]}`;
   if (runId === null) return { text, path: `/runners/${actor.id}` };
   return { text, path: `/runs/${runId}${kind === 'comment' ? '?show=comments' : ''}` };
 }

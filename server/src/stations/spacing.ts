@@ -1,5 +1,6 @@
 import {
   ApiError,
+  inSentence,
   nearestWithin,
   STATION_SPACING_M,
   type LatLon,
@@ -34,6 +35,6 @@ export async function requireFreeSite(tx: Transaction, position: LatLon): Promis
   if (!other) return;
   throw new ApiError(
     'conflict',
-    `${other.place.name} is ${Math.round(other.distanceM)} m away. Stations must be more than ${STATION_SPACING_M} m apart.`,
+    `${inSentence(other.place.name)} is ${Math.round(other.distanceM)} m away. Stations must be more than ${STATION_SPACING_M} m apart.`,
   );
 }

@@ -1,4 +1,4 @@
-import { contactsApi, type Person } from '@lamppost/core';
+import { contactsApi, inSentence, type Person } from '@lamppost/core';
 import { useMutation } from '@tanstack/react-query';
 import { runnerKeys } from '@/src/friends/following/keys';
 import { useServices } from '@/src/hooks/useServices';
@@ -31,7 +31,7 @@ export function useDismissMatch(): (person: Person) => void {
         matches: list.matches.filter((match) => match.person.id !== person.id),
       }));
       refetchPeople();
-      showToast(`${person.displayName} won’t show here again.`, {
+      showToast(`${inSentence(person.displayName)} won’t show here again.`, {
         label: 'Undo',
         onPress: () => undo.mutate(person),
       });

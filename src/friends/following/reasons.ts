@@ -1,4 +1,4 @@
-import { countOf, type Person, type Suggestion } from '@lamppost/core';
+import { countOf, inSentence, type Person, type Suggestion } from '@lamppost/core';
 
 /** Why the viewer may know this runner, with the most telling reason first. */
 export function reasonsToKnow({
@@ -8,8 +8,8 @@ export function reasonsToKnow({
 }: Person & Partial<Suggestion>): string[] {
   const others = followedBy?.others ? ` and ${countOf(followedBy.others, 'other')}` : '';
   return [
-    ...(followedBy ? [`Followed by ${followedBy.name}${others}`] : []),
-    ...(stationName ? [`Runs at ${stationName}`] : []),
+    ...(followedBy ? [`Followed by ${inSentence(followedBy.name)}${others}`] : []),
+    ...(stationName ? [`Runs at ${inSentence(stationName)}`] : []),
     ...(incoming === 'following' ? ['Follows you'] : []),
   ];
 }

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  inSentence,
   messageOf,
   type Person,
   type RelationshipAction,
@@ -22,20 +23,20 @@ function questionBefore(
   if (action === 'block') {
     const message =
       'You’ll stop following each other, and neither of you will see the other anywhere in Lamppost. They won’t be told.';
-    return { title: `Block ${name}?`, message, label: 'Block' };
+    return { title: `Block ${inSentence(name)}?`, message, label: 'Block' };
   }
   if (action === 'unblock') {
     const message = 'They’ll be able to find you and see your public runs again.';
-    return { title: `Unblock ${name}?`, message, label: 'Unblock', variant: 'primary' };
+    return { title: `Unblock ${inSentence(name)}?`, message, label: 'Unblock', variant: 'primary' };
   }
   if (action === 'removeFollower') {
     const message =
       'They’ll stop seeing the runs that you share with followers. They won’t be told. To keep them from coming back, block them instead.';
-    return { title: `Remove ${name}?`, message, label: 'Remove follower' };
+    return { title: `Remove ${inSentence(name)}?`, message, label: 'Remove follower' };
   }
   if (action === 'unfollow' && runner.outgoing === 'following' && runner.approvesFollowers) {
     const message = 'To follow them again, you’ll need their approval.';
-    return { title: `Unfollow ${name}?`, message, label: 'Unfollow' };
+    return { title: `Unfollow ${inSentence(name)}?`, message, label: 'Unfollow' };
   }
   return null;
 }
@@ -53,7 +54,10 @@ export function useRelationshipAction(
     changeRelationship(api, queryClient, { viewerId, runner, action }).catch((error: unknown) => {
       const verb = action === 'removeFollower' ? 'remove' : action;
       showFailure(
-        new ApiError('internal', `Couldn’t ${verb} ${runner.displayName}. ${messageOf(error)}`),
+        new ApiError(
+          'internal',
+          `Couldn’t ${verb} ${inSentence(runner.displayName)}. ${messageOf(error)}`,
+        ),
       );
     });
     return true;

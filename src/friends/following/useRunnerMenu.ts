@@ -1,4 +1,4 @@
-import type { RunnerProfile } from '@lamppost/core';
+import { inSentence, type RunnerProfile } from '@lamppost/core';
 import { router } from 'expo-router';
 import { choose } from '@/src/store/dialogStore';
 import { showToast } from '@/src/store/toastStore';
@@ -12,7 +12,7 @@ export function useRunnerMenu(profile: RunnerProfile, onBlocked: () => void): ()
 
   async function block(): Promise<void> {
     if (!(await act('block'))) return;
-    showToast(`${displayName} is blocked. You can undo that in Settings.`);
+    showToast(`${inSentence(displayName)} is blocked. You can undo that in Settings.`);
     onBlocked();
   }
 

@@ -1,4 +1,4 @@
-import type { Runner } from '@lamppost/core';
+import { inSentence, type Runner } from '@lamppost/core';
 import { useServices } from '@/src/hooks/useServices';
 import { useAccount } from '@/src/store/accountStore';
 import { showFailure } from '@/src/store/toastStore';
@@ -10,6 +10,6 @@ export function useShareProfile(runner?: Runner): () => Promise<void> {
   const link = `${serverUrl}/runner/?id=${runner?.id ?? ownId}`;
   return () =>
     share
-      .shareText(`Follow ${runner?.displayName ?? 'me'} on Lamppost: ${link}`)
+      .shareText(`Follow ${inSentence(runner?.displayName ?? 'me')} on Lamppost: ${link}`)
       .catch(showFailure);
 }
