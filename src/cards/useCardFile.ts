@@ -1,4 +1,4 @@
-import { CARD_PX } from '@lamppost/core';
+import { ApiError, CARD_PX } from '@lamppost/core';
 import { useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { PickedMedia } from '@/src/devices/picker';
@@ -15,7 +15,7 @@ interface CardFile {
 }
 
 export function useCardFile(design: CardDesign, print: RefObject<View | null>): CardFile {
-  const { api, devices, cardOutbox, queryClient } = useServices();
+  const { api, devices, cardOutbox, uploads, queryClient } = useServices();
   const [progress, setProgress] = useState<VideoProgress | null>(null);
   const last = useRef<{ recipe: string; uri: string }>(null);
   const runId = design.run.id;
@@ -26,6 +26,12 @@ export function useCardFile(design: CardDesign, print: RefObject<View | null>): 
     if (media.kind === 'photo') {
       await cardOutbox.add(runId, png);
       return png;
+    }
+    if (uploads.pending.getState().some(({ id }) => id === runId)) {
+      throw new ApiError(
+        'conflict',
+        'A video card has to wait until this run uploads. A photo works now.',
+      );
     }
     try {
       setProgress({ step: 'sending', fraction: 0 });
