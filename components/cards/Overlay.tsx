@@ -10,7 +10,7 @@ const SHADE = { darkest: 0.6, reach: 0.36, stops: 12 };
 
 /** A band that follows the stats. Words without a plate would vanish in snow or a bright sky. */
 function Shade({ y }: { y: number }): ReactNode {
-  const middle = 0.25 + 0.65 * y;
+  const middle = 0.35 + 0.52 * y;
   function colorAt(stop: number): string {
     const away = (stop / SHADE.stops - middle) / SHADE.reach;
     return `rgba(16, 20, 31, ${(SHADE.darkest * Math.exp(-(away ** 2))).toFixed(3)})`;

@@ -21,8 +21,7 @@ export function useCardFile(design: CardDesign, print: RefObject<View | null>): 
   const runId = design.run.id;
 
   async function makeAnew(media: PickedMedia, signal: AbortSignal): Promise<string> {
-    if (!print.current) throw new Error('The card is not drawn');
-    const png = await devices.cards.capture(print.current, CARD_PX);
+    const png = await devices.cards.capture(print, CARD_PX);
     if (media.kind === 'photo') {
       await cardOutbox.add(runId, png);
       return png;

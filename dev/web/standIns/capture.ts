@@ -4,7 +4,7 @@ import { cacheFile } from './files';
 
 /** In a browser, view-shot paints white behind the view. Two grounds tell what is transparent. */
 export const capture: CardDevices['capture'] = async (view, { width, height }) => {
-  const { style } = view as unknown as HTMLElement;
+  const { style } = view.current as HTMLElement;
   const canvas = new OffscreenCanvas(width, height);
   const paint = canvas.getContext('2d', { willReadFrequently: true });
   if (!paint) throw new Error('This browser cannot draw');
