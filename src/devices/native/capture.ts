@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -12,9 +13,9 @@ export const capture: CardDevices['capture'] = async (view, { width, height }) =
     height: height / unit,
   });
 
-  // It lies in a temporary or external folder, which wiping the app's cache would miss.
-  const file = new File(scheme + shot);
-  const cached = new File(Paths.cache, file.name);
-  await file.move(cached);
+  // The shot may lie outside the cache, where a wipe would miss it. Inside, it needs another name
+  // all the same: on Android, the library deletes the files that it named when the app shuts down.
+  const cached = new File(Paths.cache, `run-card-${randomUUID().slice(0, 8)}.png`);
+  await new File(scheme + shot).move(cached);
   return cached.uri;
 };
