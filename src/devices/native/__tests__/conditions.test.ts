@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, type AppStateStatus } from 'react-native';
 import { observeForeground } from '../foreground';
 import { observeConnection } from '../online';
@@ -10,8 +10,18 @@ jest.mock('@react-native-community/netinfo', () =>
 test('only a known lack of connection counts as offline', () => {
   const online = observeConnection();
   const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  const seen = [false, null, true].map((isConnected) => {
-    report({ isConnected, isInternetReachable: false });
+  const states: NetInfoState[] = [
+    { type: NetInfoStateType.none, isConnected: false, isInternetReachable: false, details: null },
+    { type: NetInfoStateType.unknown, isConnected: null, isInternetReachable: null, details: null },
+    {
+      type: NetInfoStateType.vpn,
+      isConnected: true,
+      isInternetReachable: false,
+      details: { isConnectionExpensive: false },
+    },
+  ];
+  const seen = states.map((state) => {
+    report(state);
     return online.getState();
   });
   expect(seen).toEqual([false, true, true]);

@@ -62,10 +62,7 @@ test('reads three fields of the whole book in one call, and skips entries withou
       id: '2',
       fullName: null,
       phones: [],
-      emails: [
-        { id: 'c', address: null },
-        { id: 'd', address: 'jon@example.com' },
-      ],
+      emails: [{ id: 'c' }, { id: 'd', address: 'jon@example.com' }],
     },
   ];
   native.Contact.getAllDetails.mockResolvedValue(saved);

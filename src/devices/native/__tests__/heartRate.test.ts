@@ -7,7 +7,7 @@ jest.mock('react-native-ble-plx', () => {
   const calls = `createClient addListener removeListeners state startDeviceScan stopDeviceScan
     connectToDevice cancelDeviceConnection cancelTransaction servicesForDevice
     discoverAllServicesAndCharacteristicsForDevice monitorCharacteristicForDevice
-    readCharacteristicForDevice`.split(/\s+/);
+    readCharacteristicForDevice isDeviceConnected`.split(/\s+/);
   const events = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'DisconnectionEvent'];
   jest.requireActual('react-native').NativeModules.BlePlx = Object.fromEntries([
     ...calls.map((name) => [name, jest.fn()]),
@@ -145,6 +145,18 @@ describe('a connection', () => {
     notify('AJg=');
     expect(heard).toEqual(['open', [0, 151]]);
     expect(native.cancelDeviceConnection).toHaveBeenCalledWith('strap');
+  });
+
+  test('on Android replaces one that the system still holds, without reporting an end', async () => {
+    onAndroid(34, 'granted');
+    native.isDeviceConnected.mockResolvedValue(true);
+    native.cancelDeviceConnection.mockImplementationOnce(async (id) =>
+      emit('DisconnectionEvent', [null, { id }]),
+    );
+    const { heard, close } = await connect();
+    notify('AJc=');
+    close();
+    expect(heard).toEqual(['open', '82%', [0, 151]]);
   });
 
   test('that opens after it was given up is closed again', async () => {

@@ -1,3 +1,4 @@
+import { PermissionStatus, type PermissionResponse } from 'expo';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -20,6 +21,13 @@ const picked = (asset: Partial<ImagePickerAsset>): ImagePickerResult => ({
   assets: [{ uri: 'file:///cache/picked', width: 1080, height: 1920, ...asset }],
 });
 
+const permission = (granted: boolean): PermissionResponse => ({
+  granted,
+  status: granted ? PermissionStatus.GRANTED : PermissionStatus.DENIED,
+  canAskAgain: false,
+  expires: 'never',
+});
+
 afterEach(() => jest.resetAllMocks());
 
 test('an iPhone’s photo comes as JPEG, and the library needs no permission', async () => {
@@ -37,7 +45,7 @@ test('an iPhone’s photo comes as JPEG, and the library needs no permission', a
 });
 
 test('the camera stops at the limit, and the library reports the length that it let through', async () => {
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue(permission(true));
   jest
     .mocked(launchCameraAsync)
     .mockImplementation(async ({ videoMaxDuration }) =>
@@ -58,7 +66,7 @@ test('the camera stops at the limit, and the library reports the length that it 
 
 test('canceling and a refused camera are answers, not failures', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue(permission(false));
   expect(await picker.pick({ source: 'library', kinds: ['photo'] })).toBe('canceled');
   expect(await picker.pick({ source: 'camera', kinds: ['photo'] })).toBe('cameraDenied');
   expect(launchCameraAsync).not.toHaveBeenCalled();
