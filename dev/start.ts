@@ -1,24 +1,18 @@
-import { appendFile, mkdir } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ledgerPath } from '@lamppost/server/deletion/ledger/ledgerFile';
 import { runProgram } from '@lamppost/server/platform/runProgram';
 import { ensureDemo } from './demo/ensureDemo';
 import { drawHomeTiles } from './demo/homeTiles';
 import { DEV_SERVER_PORT } from './protocol';
 import { createDevServer, freePort, type DevServer } from './server/devServer';
 import { keepClockOffset, readClockOffset } from './server/keptClock';
+import { ensureLedgerFits } from './server/ledger';
 import { devDatabaseUrl, ensureDatabase } from './server/postgres';
 import { addDevRoutes } from './server/routes';
 import { REPOSITORY, startTool } from './tools';
 
 const PREVIEW_PORT = 8081;
-
-/** The dev database outlives a clone, and the server would refuse to start without its ledger. */
-async function ensureLedger(folder: string): Promise<void> {
-  await mkdir(folder, { recursive: true });
-  await appendFile(ledgerPath(folder), '');
-}
 
 async function startServer(databaseUrl: string, port: number): Promise<DevServer> {
   const folder = path.join(REPOSITORY, '.data');
@@ -35,7 +29,7 @@ async function startServer(databaseUrl: string, port: number): Promise<DevServer
   });
   keepClockOffset(clockFile, server.clock);
   addDevRoutes(server);
-  await ensureLedger(server.ctx.config.LEDGER_DIR);
+  await ensureLedgerFits(server.ctx);
   await server.start();
   await ensureDemo(server);
   await drawHomeTiles(server);

@@ -16,16 +16,20 @@ export async function markApplied(db: Queryable, applied: number): Promise<void>
     .onConflictDoUpdate({ target: ledgerPosition.single, set: { applied } });
 }
 
-/** The entries that the database does not reflect. Throws rather than act on half a ledger. */
-export async function missedEntries(ctx: Context, db: Queryable): Promise<LedgerEntry[]> {
-  const folder = ctx.config.LEDGER_DIR;
-  const applied = await lastApplied(db);
+/** Null if the ledger is missing, ends before that number, or lacks an entry after it. */
+export async function entriesAfter(folder: string, applied: number): Promise<LedgerEntry[] | null> {
   const latest = await readLatest(folder, applied + 1);
   // An empty file is the operator's word that the ledger begins anew.
   if (latest?.length === 0) return [];
+  const later = latest?.filter(({ number }) => number > applied) ?? [];
+  return (latest?.at(-1)?.number ?? 0) === applied + later.length ? later : null;
+}
 
-  const missed = latest?.filter(({ number }) => number > applied) ?? [];
-  if ((latest?.at(-1)?.number ?? 0) !== applied + missed.length) {
+/** The entries that the database does not reflect. Throws rather than act on half a ledger. */
+export async function missedEntries(ctx: Context, db: Queryable): Promise<LedgerEntry[]> {
+  const folder = ctx.config.LEDGER_DIR;
+  const missed = await entriesAfter(folder, await lastApplied(db));
+  if (!missed) {
     throw new SetupError(
       `LEDGER_DIR lacks deletions that were recorded. Put back the latest ${ledgerPath(folder)}, or an empty file if it is lost for good.`,
     );
