@@ -3,7 +3,7 @@ import { deleteAccount } from '@lamppost/dev/testing/deletion';
 import { follow } from '@lamppost/dev/testing/following';
 import { appointModerator } from '@lamppost/dev/testing/moderation';
 import { startTestServer } from '@lamppost/dev/testing/testServer';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 const server = await startTestServer({ world: { logStream: { write() {} } } });
 afterAll(server.stop);
@@ -69,4 +69,11 @@ test('a failing erasure comes first, turns overdue in the health route, and can 
   await server.skip(14 * DAY_MS);
   expect(await health()).toEqual({ status: 'ok', overdueDeletions: 0 });
   expect(await list(deletionApi.receipts)).toHaveLength(3);
+});
+
+test('the health route answers 503 for as long as the database does not', async () => {
+  const outage = vi.spyOn(server.ctx.db.$client, 'query').mockRejectedValue(new Error('Gone'));
+  const { statusCode } = await server.signedOut.send(operationsApi.health);
+  outage.mockRestore();
+  expect([statusCode, (await health()).status]).toEqual([503, 'ok']);
 });
