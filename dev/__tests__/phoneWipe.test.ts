@@ -210,15 +210,31 @@ describe('another phone', () => {
     expect([await runsOf(anew), await heldBy(phone, mia)]).toEqual([[], NOTHING]);
   });
 
-  test('that signed out offline ends its sign-in on the server later', async () => {
-    const { phone, app } = await scene();
-    const withToken = await app.session.token();
-    phone.online.setState(false);
-    await app.session.end();
-    phone.online.setState(true);
+  test.each(['stays away', 'is back first'])(
+    'that signed out offline ends that sign-in later, if its runner %s',
+    async (runner) => {
+      const { mia, phone, app } = await scene();
+      const withToken = await app.session.token();
+      phone.online.setState(false);
+      await app.session.end();
+      if (runner === 'is back first') await signIn(app, mia);
+      phone.online.setState(true);
+      await app.departures.catchUp();
+      await expect(app.api.call(accountsApi.me, { withToken })).rejects.toMatchObject({
+        code: 'signedOut',
+      });
+      expect((await mia.send(accountsApi.me)).statusCode).toBe(200);
+    },
+  );
+
+  test('that signed out sends nothing that the server refuses', async () => {
+    const { app } = await scene();
     await app.departures.catchUp();
-    await expect(app.api.call(accountsApi.me, { withToken })).rejects.toMatchObject({
-      code: 'signedOut',
-    });
+    const requests = vi.spyOn(axios, 'request');
+    await app.session.end();
+    await app.departures.catchUp().then(app.departures.catchUp);
+    await expect(app.api.call(accountsApi.me)).rejects.toMatchObject({ code: 'signedOut' });
+    const statuses = requests.mock.settledResults.map(({ value }) => value.status);
+    expect(new Set(statuses)).toEqual(new Set([204]));
   });
 });

@@ -63,7 +63,9 @@ export function createApi(
       route.access === 'public'
         ? null
         : (input.withToken ?? (await session.token().catch(failUnreachable)));
-    if (input.asAccount !== undefined && input.asAccount !== session.accountId()) {
+    const accountId = session.accountId();
+    const isNobodyIn = route.access !== 'public' && token === null && accountId === null;
+    if (isNobodyIn || (input.asAccount !== undefined && input.asAccount !== accountId)) {
       throw new ApiError('signedOut', 'Please sign in again.');
     }
 

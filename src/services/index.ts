@@ -32,7 +32,8 @@ export function startServices(devices: Devices): Services {
   const basics = createBasics(devices);
   const { api, session, storage } = basics;
   const queryClient = createQueryCache(devices, session, storage);
-  const realtime = createRealtime(devices, session, api);
+  const departures = createDepartures(basics);
+  const realtime = createRealtime(devices, session, api, departures.state);
   const stationCache = createStationCache(basics);
   const runs = createRunServices(basics, stationCache);
   const services: Services = {
@@ -46,7 +47,7 @@ export function startServices(devices: Devices): Services {
     offlineMap: createOfflineMap(basics),
     watchStations: createStationWatch(realtime),
     contactSync: createContactSync(basics),
-    departures: createDepartures(basics),
+    departures,
     cardOutbox: createCardOutbox(basics, runs.uploads, queryClient),
   };
 

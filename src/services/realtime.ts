@@ -2,6 +2,7 @@ import { SECOND_MS, type ClientEvents, type ServerEvents } from '@lamppost/core'
 import { io, type Socket } from 'socket.io-client';
 import type { Devices } from '@/src/devices';
 import type { PushSource } from '@/src/devices/push';
+import type { Departures } from './account/departures';
 import type { Api } from './api';
 import type { Session } from './session';
 
@@ -17,6 +18,7 @@ export function createRealtime(
   { serverUrl, online, foreground }: Pick<Devices, 'serverUrl' | 'online' | 'foreground'>,
   session: Session,
   api: Api,
+  departure: Departures['state'],
 ): Realtime {
   const socket: Realtime['socket'] = io(serverUrl, {
     autoConnect: false,
@@ -32,6 +34,8 @@ export function createRealtime(
   function followConditions(): void {
     const wanted =
       session.state.getState().account?.standing === 'active' &&
+      // The server would drop it, and the phone ask why, just before the answer arrives.
+      !departure.getState().isAsking &&
       online.getState() &&
       foreground.getState();
     if (!wanted) socket.disconnect();
@@ -49,7 +53,7 @@ export function createRealtime(
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect') checkIfTurnedAway();
   });
-  for (const condition of [session.state, online, foreground])
+  for (const condition of [session.state, departure, online, foreground])
     condition.subscribe(followConditions);
 
   return {

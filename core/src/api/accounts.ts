@@ -113,8 +113,8 @@ export const accountsApi = {
   signOut: defineRoute({
     method: 'DELETE',
     path: '/auth/session',
-    summary: 'End this sign-in.',
-    access: 'account',
+    summary: 'End this sign-in. A repeat changes nothing, and gets 410 once the account is erased.',
+    access: 'token',
   }),
   me: defineRoute({
     method: 'GET',

@@ -3,12 +3,13 @@ import { z } from 'zod';
 /**
  * Who may call a route.
  * - `public`: anyone.
+ * - `token`: anyone with a token that the server knows, also after its sign-in has ended.
  * - `account`: anyone signed in, also while suspended or leaving.
  * - `member`: neither suspended nor leaving, but perhaps still without a name.
  * - `runner`: a member with a name.
  * - `moderator`: a member with the role.
  */
-export type Access = 'public' | 'account' | 'member' | 'runner' | 'moderator';
+export type Access = 'public' | 'token' | 'account' | 'member' | 'runner' | 'moderator';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

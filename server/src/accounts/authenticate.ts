@@ -46,6 +46,7 @@ export async function authenticate(
   const [session] = await findSession(ctx.db, { tokenHash });
   if (!session || session.expiresAt <= ctx.clock.now()) throw signedOut();
   if (session.userId === null) throw accountErased();
+  if (access === 'token') return { id: session.userId, tokenHash };
   if (session.revoked) throw signedOut();
   checkStanding(session, access);
   if (session.expiresAt < sessionExpiry(ctx)) await prolongSession(ctx, tokenHash);

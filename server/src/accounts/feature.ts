@@ -14,7 +14,8 @@ export const accountsFeature: Feature = {
     serve(accountsApi.signInWithLink, (ctx, { body }) => signInWithLink(ctx, body.linkToken)),
     serve(accountsApi.appleNonce, issueAppleNonce),
     serve(accountsApi.signInWithApple, (ctx, { body }) => signInWithApple(ctx, body)),
-    serve(accountsApi.signOut, (ctx, { viewer }) => endSession(ctx, viewer)),
+    // An ended sign-in must not be able to use up its account's requests.
+    serve(accountsApi.signOut, (ctx, { viewer }) => endSession(ctx, viewer), { metered: false }),
     serve(accountsApi.me, (ctx, { viewer }) => readAccount(ctx, ctx.db, viewer.id)),
     serve(accountsApi.update, (ctx, { viewer, body }) => changeAccount(ctx, viewer.id, body)),
     serve(accountsApi.finishOnboarding, (ctx, { viewer }) =>

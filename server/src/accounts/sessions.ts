@@ -52,8 +52,11 @@ export async function prolongSession(ctx: Context, tokenHash: Buffer): Promise<v
 }
 
 export async function endSession(ctx: Context, { tokenHash }: Viewer): Promise<void> {
-  await ctx.db.update(sessions).set({ revoked: true }).where(eq(sessions.tokenHash, tokenHash));
-  ctx.sockets.in(rooms.session(tokenHash)).disconnectSockets(true);
+  const { rowCount } = await ctx.db
+    .update(sessions)
+    .set({ revoked: true })
+    .where(and(eq(sessions.tokenHash, tokenHash), eq(sessions.revoked, false)));
+  if (rowCount === 1) ctx.sockets.in(rooms.session(tokenHash)).disconnectSockets(true);
 }
 
 export async function endAllSessions(ctx: Context, tx: Transaction, userId: string): Promise<void> {

@@ -10,10 +10,14 @@ export interface Farewell {
   dueAt: number | null;
 }
 
+interface Asked {
+  stage: 'asked';
+  farewell: Farewell;
+  askedAt: number;
+}
+
 /** Stored before a request is sent, and removed as the last step of the wipe. */
-type Note =
-  | { stage: 'asked'; farewell: Farewell; askedAt: number }
-  | { stage: 'wiping'; farewell: Farewell | null };
+type Note = Asked | { stage: 'wiping'; farewell: Farewell | null };
 
 export interface Wipes {
   notes: Records<Note>;
@@ -23,23 +27,23 @@ export interface Wipes {
   askAfter: (accountId: string) => Promise<void>;
 }
 
+async function verdictOf(call: Promise<unknown>): Promise<'accepted' | 'refused' | 'erased'> {
+  try {
+    await call;
+    return 'accepted';
+  } catch (error) {
+    if (hasErrorCode(error, 'erased')) return 'erased';
+    if (hasErrorCode(error, 'signedOut')) return 'refused';
+    throw error;
+  }
+}
+
 export function createWipes(
   { devices, api, session, storage }: Basics<'clock' | 'keyValue'>,
   onOwnWipe: { begun: (farewell: Farewell) => void; finished: () => void },
 ): Wipes {
   const { clock, keyValue } = devices;
   const notes = recordsUnder<Note>(keyValue, 'departure.v1/');
-
-  async function verdictOn(token: string): Promise<'valid' | 'ended' | 'erased'> {
-    try {
-      await api.call(accountsApi.me, { withToken: token });
-      return 'valid';
-    } catch (error) {
-      if (hasErrorCode(error, 'erased')) return 'erased';
-      if (hasErrorCode(error, 'signedOut')) return 'ended';
-      throw error;
-    }
-  }
 
   async function wipe(accountId: string, farewell: Farewell | null): Promise<void> {
     // Full storage must not hold up the wipe that frees it.
@@ -53,21 +57,31 @@ export function createWipes(
     if (farewell) onOwnWipe.finished();
   }
 
+  /** Only after this phone's own request does a plain refusal mean anything. */
+  async function settleRequest(accountId: string, { farewell, askedAt }: Asked): Promise<void> {
+    const isSignedIn = accountId === session.accountId();
+    const withToken = await (isSignedIn ? session.token() : session.former.tokenOf(accountId));
+    if (withToken === null) return;
+
+    const verdict = await verdictOf(api.call(accountsApi.me, { withToken }));
+    if (verdict === 'erased') return wipe(accountId, { dueAt: null });
+    if (verdict === 'refused') return wipe(accountId, farewell);
+    if (!isSignedIn || clock.now() >= askedAt + IN_TRANSIT_MS) await notes.remove(accountId);
+  }
+
+  async function repeatSignOut(accountId: string): Promise<void> {
+    const withToken = await session.former.tokenOf(accountId);
+    if (withToken === null || withToken === (await session.token())) return;
+    const verdict = await verdictOf(api.call(accountsApi.signOut, { withToken }));
+    if (verdict === 'erased') await wipe(accountId, null);
+  }
+
   async function askAfter(accountId: string): Promise<void> {
     const note = await notes.read(accountId);
     if (note?.stage === 'wiping') return wipe(accountId, note.farewell);
-    const isSignedIn = accountId === session.accountId();
-    if (isSignedIn && !note) return;
-    const token = await (isSignedIn ? session.token() : session.former.tokenOf(accountId));
-    if (token === null) return;
-
-    const verdict = await verdictOn(token);
-    if (verdict === 'erased') return wipe(accountId, note ? { dueAt: null } : null);
-    // Only after this phone's own request does a plain refusal mean anything.
-    if (verdict === 'ended') return note && wipe(accountId, note.farewell);
-    if (isSignedIn && note && clock.now() < note.askedAt + IN_TRANSIT_MS) return;
-    await notes.remove(accountId);
-    if (!isSignedIn) await api.call(accountsApi.signOut, { withToken: token });
+    if (note) await settleRequest(accountId, note);
+    // While a request is undecided, ending its sign-in would pass for its success.
+    if (!(await notes.read(accountId))) await repeatSignOut(accountId);
   }
 
   return { notes, wipe, askAfter };

@@ -90,10 +90,11 @@ test('neither the database nor the log holds an address, a link or a token', asy
   }
 });
 
-test('signing out ends that sign-in alone', async () => {
+test('signing out ends that sign-in alone, and can be repeated', async () => {
   const phone = await server.signUp('Two Phones');
   const tablet = createClient(server, await withLink((await mailTo(phone.email)).linkToken));
   await phone.call(accountsApi.signOut);
+  expect((await phone.send(accountsApi.signOut)).statusCode).toBe(204);
 
   await expect(phone.call(accountsApi.me)).rejects.toMatchObject({ status: 401 });
   expect((await tablet.call(accountsApi.me)).id).toBe(phone.id);
