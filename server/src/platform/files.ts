@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { notFound } from '@lamppost/core';
@@ -19,6 +19,9 @@ export interface Files {
   /** The folder that holds one folder per runner. */
   root: string;
   pathOf: (key: FileKey) => string;
+  /** The ids of the runners who have a folder. */
+  owners: () => Promise<string[]>;
+  list: (userId: string, store: FileStore) => Promise<FileKey[]>;
   /** The file appears whole or not at all. */
   write: (key: FileKey, content: Buffer | AsyncIterable<Buffer | string>) => Promise<void>;
   /** Throws `notFound` if the file is gone. */
@@ -31,6 +34,13 @@ export function isMissingFile(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ENOENT';
 }
 
+function namesIn(folder: string): Promise<string[]> {
+  return readdir(folder).catch((error: unknown) => {
+    if (isMissingFile(error)) return [];
+    throw error;
+  });
+}
+
 export function createFiles(dataDir: string): Files {
   const root = path.join(dataDir, 'runners');
   const pathOf = ({ userId, store, name }: FileKey): string => path.join(root, userId, store, name);
@@ -38,6 +48,9 @@ export function createFiles(dataDir: string): Files {
   return {
     root,
     pathOf,
+    owners: () => namesIn(root),
+    list: async (userId, store) =>
+      (await namesIn(path.join(root, userId, store))).map((name) => ({ userId, store, name })),
 
     async write(key, content) {
       const target = pathOf(key);

@@ -7,7 +7,6 @@ import { FILE_STORE_RULES } from '../rules/fileStores';
 import type { storedRunAsGpx } from './gpx';
 import { README } from './readme';
 import { JSON_FILES } from './sections';
-import { filesIn } from './storedFiles';
 import { zipOf, type AddFile } from './zip';
 
 const ALREADY_PACKED = { compress: false };
@@ -51,7 +50,7 @@ async function mediaParts(ctx: Context, userId: string): Promise<Part[]> {
   for (const store of FILE_STORES) {
     const rule = FILE_STORE_RULES[store].export;
     if (!('folder' in rule)) continue;
-    for (const key of await filesIn(ctx, userId, store)) {
+    for (const key of await ctx.files.list(userId, store)) {
       if (key.name.endsWith('.partial')) continue;
       parts.push(async (add) => {
         try {

@@ -8,6 +8,7 @@ import {
   readLatestExport,
   requestExport,
 } from './ownExport';
+import { removeStrayZips } from './storedFiles';
 
 export const exportFeature: Feature = {
   endpoints: [
@@ -21,6 +22,7 @@ export const exportFeature: Feature = {
     ),
   ],
   jobs: [exportJob],
+  prepare: removeStrayZips,
 
   async sweep(ctx) {
     await discardExpiredExports(ctx);

@@ -13,7 +13,7 @@ import type { Context } from '../../platform/context';
 import type { FileReply } from '../../platform/feature';
 import type { Limit } from '../../platform/limits';
 import { exportJob } from './exportJob';
-import { filesIn, removeZip, zipFileOf } from './storedFiles';
+import { removeZip, zipFileOf } from './storedFiles';
 
 const REQUESTS: Limit = {
   name: 'exports',
@@ -40,7 +40,8 @@ export async function readLatestExport(
 ): Promise<{ latest: DataExport | null }> {
   const [latest = null] = await ctx.db.select().from(dataExports).where(liveExportOf(ctx, userId));
   // Backups leave the zips out, so a restored row may have none.
-  const isLost = latest?.state === 'ready' && (await filesIn(ctx, userId, 'exports')).length === 0;
+  const isLost =
+    latest?.state === 'ready' && (await ctx.files.list(userId, 'exports')).length === 0;
   return { latest: isLost ? null : latest };
 }
 

@@ -1,17 +1,12 @@
-import { readdir } from 'node:fs/promises';
 import { HOUR_MS } from '@lamppost/core';
 import { gt, sql } from 'drizzle-orm';
 import { deletions } from '../../db/schema';
 import type { Context } from '../../platform/context';
-import { isMissingFile } from '../../platform/files';
 import { accountKeyOf } from './accountKeys';
 import { readLatest } from './ledgerFile';
 
 async function foldersWithoutAccount(ctx: Context): Promise<string[]> {
-  const names = await readdir(ctx.files.root).catch((error: unknown) => {
-    if (isMissingFile(error)) return [];
-    throw error;
-  });
+  const names = await ctx.files.owners();
   const { rows } = await ctx.db.execute<{ name: string }>(
     sql`select unnest(${sql.param(names)}::text[]) as name except select id::text from users`,
   );

@@ -8,7 +8,7 @@ import { startTestServer } from '@lamppost/dev/testing/testServer';
 import { findTraces } from '@lamppost/dev/testing/traces';
 import { saveRun } from '@lamppost/dev/testing/tracks';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { filesIn } from '../storedFiles';
+import { exportFeature } from '../feature';
 import { exportOf, packedFor } from './support';
 
 const server = await startTestServer({ world: { logStream: { write() {} } } });
@@ -17,7 +17,7 @@ afterEach(() => vi.restoreAllMocks());
 
 const latestOf = async (runner) => (await runner.call(dataExportApi.latest)).latest;
 const storedFor = async ({ id }) =>
-  (await filesIn(server.ctx, id, 'exports')).map(({ name }) => name);
+  (await server.ctx.files.list(id, 'exports')).map(({ name }) => name);
 
 async function runnerWithRuns(count = 1) {
   const runner = await server.signUp('Mia Kaiser');
@@ -108,6 +108,15 @@ test('a zip that a restore left out is not offered', async () => {
   await packedFor(server, mia);
   await server.ctx.files.removeAllOf(mia.id);
   expect(await latestOf(mia)).toBeNull();
+});
+
+test('a zip that is newer than the restored database goes at the start, and no other', async () => {
+  const [mia, jon] = [await server.signUp('Mia Kaiser'), await server.signUp('Jon Beck')];
+  const { id } = (await packedFor(server, jon)).params;
+  await packedFor(server, mia);
+  await server.query('delete from data_exports where user_id = $1', [mia.id]);
+  await exportFeature.prepare(server.ctx);
+  expect([await storedFor(mia), await storedFor(jon)]).toEqual([[], [`${id}.zip`]]);
 });
 
 async function erase(runner) {
