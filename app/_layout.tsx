@@ -27,7 +27,7 @@ function Screens(): ReactNode {
       <Stack.Protected guard={standing === 'suspended'}>
         <Stack.Screen name="suspended" />
       </Stack.Protected>
-      <Stack.Protected guard={standing === 'active' || standing === 'suspended'}>
+      <Stack.Protected guard={standing !== undefined && standing !== 'leaving'}>
         <Stack.Screen name="delete-account" />
       </Stack.Protected>
     </Stack>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { NameAndPhoto } from '@/components/account/NameAndPhoto';
@@ -26,6 +27,12 @@ export function NameStep({ onDone }: StepProps): ReactNode {
           <ListRow icon={Ruler} title="Kilometers" detail="Pace shows in minutes per km." />
         </Card>
       </Section>
+      <Button
+        label="Delete this account"
+        variant="link"
+        size="small"
+        onPress={() => router.push('/delete-account')}
+      />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { signInAs } from '../testLogin';
 import { appleAccount } from './standIns/apple';
 import { clock } from './standIns/clock';
 import { contactControls } from './standIns/contacts';
+import { cachedFiles } from './standIns/files';
 import { gpsControls } from './standIns/location';
 import { sensorControls } from './standIns/sensors';
 import { lastShared } from './standIns/share';
@@ -30,6 +31,7 @@ export function exposeControls(services: Services): void {
     online,
     foreground,
     lastShared,
+    cachedFiles,
     appleAccount,
     gps: gpsControls,
     sensors: sensorControls,

@@ -5,9 +5,11 @@ import { STRAP } from '../../dev/sensors/strap';
 import { onboard } from '../../dev/server/client';
 import { appleProof, deleteAccount, signInAgain } from '../../dev/testing/deletion';
 import { decideOn } from '../../dev/testing/moderation';
+import { quartered } from '../../dev/testing/pictures';
 import { boardSeenBy, foundStation } from '../../dev/testing/stations';
 import { findTraces } from '../../dev/testing/traces';
 import { saveRun } from '../../dev/testing/tracks';
+import { pick, shareWith } from '../support/cards';
 import { connectContacts, signUpContact } from '../support/contacts';
 import { queueRun, signInAs, suspend, tracesOn, typeDeletionCode } from '../support/leaving';
 import { pairStrap } from '../support/sensors';
@@ -48,6 +50,14 @@ test('deletion: the app’s flow leaves no trace on the phone, nor in 14 days on
   await phone.openTab('Friends');
   await connectContacts(phone);
   await expect(phone.text(contact.name).first()).toBeVisible();
+  await phone.page.route('**/media?*', (route) => route.abort());
+  await phone.go(`/runs/${run.id}`);
+  await phone.tap('Run card');
+  await pick(phone, 'Library', await quartered(400, 300));
+  const card = await shareWith(phone, 'Share');
+  await phone.go('/settings/data');
+  await phone.tap('Download my data');
+  await saveZip(phone);
   await phone.go('/settings/heart-rate');
   await phone.tap('Search for sensors');
   await pairStrap(phone);
@@ -64,6 +74,9 @@ test('deletion: the app’s flow leaves no trace on the phone, nor in 14 days on
     'queued run': 'Queued marker',
     'open run, which only the journal holds': openRunId,
     'paired sensor': STRAP.name,
+    'run card': card.file,
+    'queued run card': 'cardOutbox',
+    'downloaded export': 'Uploaded-marker',
     'map tile': '/dark/',
   };
   await expect.poll(() => tracesOn(phone, markers)).toEqual(Object.keys(markers).sort());
@@ -218,6 +231,22 @@ test('deletion: it offers to upload a waiting run and to save the export first',
   expect(await saveZip(phone)).toEqual(['Yesterday', 'Today']);
   await phone.tap('Delete my account');
   await expect(phone.text('Confirm it’s you')).toBeVisible();
+});
+
+test('deletion: an account that has no name yet can be deleted too', async ({
+  server,
+  openPhone,
+}) => {
+  const newcomer = { email: 'newcomer@example.com' };
+  const phone = await openPhone();
+  await signInAs(phone, newcomer);
+  await phone.tap('Delete this account');
+  await phone.role('radio', /^Now/).click();
+  await phone.tap('Delete my account');
+  await typeDeletionCode(phone, server, newcomer);
+  await phone.tap('Erase my account now');
+  await expect(phone.text('This phone is cleared')).toBeVisible();
+  await expect.poll(() => server.query('select from users')).toEqual([]);
 });
 
 test('a suspended runner sees whom to write to, and can still export and delete', async ({

@@ -17,6 +17,8 @@ async function readAllStorage() {
     );
   const contents = [JSON.stringify({ ...localStorage }), JSON.stringify({ ...sessionStorage })];
 
+  for (const uri of preview.cachedFiles()) contents.push(await asText(await fetch(uri)));
+
   const folders = [await navigator.storage.getDirectory()];
   for (const folder of folders) {
     for await (const entry of folder.values()) {
@@ -42,7 +44,7 @@ async function readAllStorage() {
   return contents;
 }
 
-/** Searches web storage, the SQLite files in OPFS as raw bytes, Cache Storage and IndexedDB. */
+/** Searches web storage, cached files, SQLite's raw bytes in OPFS, Cache Storage and IndexedDB. */
 export async function tracesOn({ page }: Phone, markers: Markers) {
   let contents;
   // Reading a file fails if the app writes to it meanwhile.

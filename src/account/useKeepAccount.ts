@@ -15,7 +15,10 @@ export function useKeepAccount(): UseMutationResult<void, Error, void> {
     async mutationFn() {
       // Stored first, so that the welcome also follows a request whose answer is lost.
       await storage.write(id, WELCOME_DUE, true).catch(() => undefined);
-      await session.update(await api.call(deletionApi.keep));
+      const account = await api.call(deletionApi.keep);
+      // Onboarding offers the contacts itself, and there was never a sensor.
+      if (account.standing === 'onboarding') await storage.remove(id, WELCOME_DUE);
+      await session.update(account);
     },
     onError(error) {
       showFailure(error);

@@ -3,6 +3,8 @@ import type { FilesDevice } from '@/src/devices/files';
 
 const cached = new Set<string>();
 
+export const cachedFiles = (): string[] => [...cached];
+
 /** Puts a blob in the pretend phone's cache, and returns its URI. */
 export function cacheFile(blob: Blob): string {
   const uri = URL.createObjectURL(blob);
