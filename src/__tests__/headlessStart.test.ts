@@ -22,6 +22,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-maps', () => ({}));
+jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-video', () => ({}));
 jest.mock('expo-contacts', () => ({ ContactField: {} }));
 // Only Metro can list the routes, and a headless start draws none of them.
 jest.mock('../startApp', () => ({ startApp: jest.fn() }));
