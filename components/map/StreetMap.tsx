@@ -7,11 +7,16 @@ import { useServices } from '@/src/hooks/useServices';
 import { useMapTiles } from '@/src/maps/useMapTiles';
 import { radius, space, themedStyles, useScheme } from '@/src/theme';
 
+interface StreetMapProps extends Omit<MapViewProps, 'scheme' | 'tiles'> {
+  /** The server does not answer, although the phone may have a signal. */
+  isCutOff?: boolean;
+}
+
 /** The map as every screen uses it, with the credit that its license asks for. It fills its parent. */
-export function StreetMap(props: Omit<MapViewProps, 'scheme' | 'tiles'>): ReactNode {
+export function StreetMap({ isCutOff = false, ...props }: StreetMapProps): ReactNode {
   const { map } = useServices().devices;
   const scheme = useScheme();
-  const tiles = useMapTiles(scheme);
+  const tiles = useMapTiles(scheme, isCutOff);
   const styles = useStyles();
 
   return (

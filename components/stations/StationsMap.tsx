@@ -37,6 +37,7 @@ export function StationsMap({ nearby, position, children }: StationsMapProps): R
         <StreetMap
           camera={camera}
           markers={position ? [runnerMarker(position), ...pins] : pins}
+          isCutOff={nearby.isCutOff}
           bottomInset={cardHeight + space.lg}
         />
       )}

@@ -6,11 +6,12 @@ import { useServices } from '@/src/hooks/useServices';
 import { tileFolder, tileUrl } from '@/src/services/maps/tilePaths';
 import { useMapArea } from './useMapArea';
 
-export function useMapTiles(scheme: ColorScheme): MapViewProps['tiles'] {
+export function useMapTiles(scheme: ColorScheme, isCutOff: boolean): MapViewProps['tiles'] {
   const { serverUrl } = useServices().devices;
   const { data, isError } = useMapArea();
   const edition = data?.edition;
-  const offline = !useOnline();
+  // Only a map that knows it is offline fills a gap by enlarging a coarser tile.
+  const offline = !useOnline() || isCutOff;
 
   return useMemo(() => {
     if (edition === undefined) return isError ? null : undefined;

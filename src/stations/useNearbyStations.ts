@@ -23,6 +23,8 @@ export interface NearbyStations {
   /** Whether the server was ever asked about the ground on which the runner stands. */
   coversRunner: boolean;
   error: Error | null;
+  /** From a failed refresh to the next good one. Unlike `error`, it lasts through the retries. */
+  isCutOff: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -42,7 +44,7 @@ export function useNearbyStations(position: LatLon | null): NearbyStations {
   });
   const center = useSettledPosition(position, SEARCH_AGAIN_AFTER_M) ?? kept?.center ?? null;
 
-  const { error } = useQuery({
+  const { error, errorUpdatedAt, dataUpdatedAt } = useQuery({
     queryKey: stationKeys.near(center),
     queryFn: center
       ? async ({ signal }) => {
@@ -62,6 +64,7 @@ export function useNearbyStations(position: LatLon | null): NearbyStations {
     stations: useMemo(() => around(kept, center), [kept, center]),
     coversRunner: searchedM <= NEARBY_RADIUS_M - STATION_SPACING_M,
     error,
+    isCutOff: errorUpdatedAt > dataUpdatedAt,
     refetch: useCallback(
       () => queryClient.invalidateQueries({ queryKey: stationKeys.nearby }),
       [queryClient],
