@@ -39,7 +39,12 @@ export interface NodeApp extends Basics<never>, RunServices {
 }
 
 const noFile = (): Promise<never> => Promise.reject(new Error('This phone has no files'));
-const files: FilesDevice = { upload: noFile, download: noFile, clear: () => Promise.resolve() };
+const files: FilesDevice = {
+  upload: noFile,
+  download: noFile,
+  remove: () => undefined,
+  clear: () => Promise.resolve(),
+};
 
 function locationOf(gps: NodePhone['gps']): LocationDevice {
   const access = (): Promise<LocationAccess> => Promise.resolve(gps.access);

@@ -33,10 +33,14 @@ export function useAvatarChange(): UseMutationResult<void, Error, 'pick' | 'remo
       cropSquare: true,
     });
     if (typeof photo === 'string') return;
-    if ((photo.bytes ?? 0) > MAX_PICTURE_BYTES) {
-      throw new ApiError('tooLarge', `Pick a photo of up to ${MAX_PICTURE_BYTES / 1e6} MB.`);
+    try {
+      if ((photo.bytes ?? 0) > MAX_PICTURE_BYTES) {
+        throw new ApiError('tooLarge', `Pick a photo of up to ${MAX_PICTURE_BYTES / 1e6} MB.`);
+      }
+      await api.upload(mediaApi.upload, photo.uri, { query: { kind: 'avatar' } });
+    } finally {
+      devices.files.remove(photo.uri);
     }
-    await api.upload(mediaApi.upload, photo.uri, { query: { kind: 'avatar' } });
   }
 
   return useMutation({

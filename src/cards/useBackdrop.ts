@@ -6,7 +6,7 @@ import {
   SECOND_MS,
 } from '@lamppost/core';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAbout } from '@/src/account/useAbout';
 import type { PickedMedia, PickRequest } from '@/src/devices/picker';
 import { useServices } from '@/src/hooks/useServices';
@@ -37,11 +37,15 @@ function checkVideo({ durationMs, bytes }: PickedMedia): void {
 }
 
 export function useBackdrop(): Backdrop {
-  const { picker, openSystemSettings } = useServices().devices;
+  const { picker, files, openSystemSettings } = useServices().devices;
   const offersVideo = useAbout().data?.offers.videoCards ?? false;
   const [media, setMedia] = useState<PickedMedia | null>(null);
   const [loadedUri, setLoadedUri] = useState<string>();
   const uri = media?.uri;
+
+  // The picker makes a copy of each pick, and one that was replaced may still be uploading.
+  const [copies] = useState(() => new Set<string>());
+  useEffect(() => () => copies.forEach((copy) => files.remove(copy)), [copies, files]);
 
   const requests: Record<BackdropSource, PickRequest> = {
     library: { source: 'library', kinds: offersVideo ? ['photo', 'video'] : ['photo'] },
@@ -57,6 +61,7 @@ export function useBackdrop(): Backdrop {
         showToast('Lamppost isn’t allowed to use the camera.', { label: 'Settings', onPress });
       }
       if (typeof picked === 'string') return;
+      copies.add(picked.uri);
       if (picked.kind === 'video') checkVideo(picked);
       setMedia(picked);
     },

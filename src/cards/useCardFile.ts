@@ -26,17 +26,18 @@ export function useCardFile(design: CardDesign, print: RefObject<View | null>): 
       await cardOutbox.add(runId, png);
       return png;
     }
-    if (uploads.pending.getState().some(({ id }) => id === runId)) {
-      throw new ApiError(
-        'conflict',
-        'A video card has to wait until this run uploads. A photo works now.',
-      );
-    }
     try {
+      if (uploads.pending.getState().some(({ id }) => id === runId)) {
+        throw new ApiError(
+          'conflict',
+          'A video card has to wait until this run uploads. A photo works now.',
+        );
+      }
       setProgress({ step: 'sending', fraction: 0 });
       const order = { id: devices.randomId(), runId, videoUri: media.uri, overlayUri: png };
       return await makeVideoCard(api, { ...order, signal, onProgress: setProgress });
     } finally {
+      devices.files.remove(png);
       setProgress(null);
       void queryClient.invalidateQueries({ queryKey: STORED_CARDS_KEY });
     }

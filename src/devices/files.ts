@@ -10,6 +10,8 @@ export interface FilesDevice {
   upload: (uri: string, transfer: Transfer) => Promise<{ status: number; body: string }>;
   /** Returns the URI of the copy in the app's cache. Rejects unless the server answers 2xx. */
   download: (name: string, transfer: Transfer) => Promise<string>;
+  /** Removes one file, if it is in the app's cache. */
+  remove: (uri: string) => void;
   /** Removes every picked, captured, downloaded and cached file. */
   clear: () => Promise<void>;
 }

@@ -34,9 +34,12 @@ export const files: FilesDevice = {
     return cacheFile(data);
   },
 
+  remove(uri) {
+    if (cached.delete(uri)) URL.revokeObjectURL(uri);
+  },
+
   clear() {
-    for (const uri of cached) URL.revokeObjectURL(uri);
-    cached.clear();
+    cached.forEach(files.remove);
     return Promise.resolve();
   },
 };

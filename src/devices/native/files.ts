@@ -24,6 +24,13 @@ export const files: FilesDevice = {
     return file.uri;
   },
 
+  remove(uri) {
+    // Android's picker hands over the runner's original when it cannot tell a file's type.
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
   async clear() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     for (const entry of Paths.cache.list()) {
