@@ -26,8 +26,13 @@ function describe({ goes, stays }: Footprint): string {
     ...ifAny(goes.followers, 'follower'),
     ...ifAny(goes.leaderboardEntries, 'leaderboard place'),
   ];
+  const received = [
+    ...ifAny(goes.commentsReceived, 'comment'),
+    ...ifAny(goes.cheersReceived, 'cheer'),
+  ];
   return [
     `With ${alsoErased.join(', ')} and contact data.`,
+    ...(received.length > 0 ? [`Also the ${received.join(' and ')} you were given.`] : []),
     ...staying(stays.stations, 'station', 'founded', 'by “former runner”'),
     ...staying(stays.reports, 'report', 'made', 'without your name or words'),
   ].join(' ');

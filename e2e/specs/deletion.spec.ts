@@ -6,6 +6,7 @@ import { onboard } from '../../dev/server/client';
 import { appleProof, deleteAccount, signInAgain } from '../../dev/testing/deletion';
 import { decideOn } from '../../dev/testing/moderation';
 import { quartered } from '../../dev/testing/pictures';
+import { cheerOn } from '../../dev/testing/reactions';
 import { boardSeenBy, foundStation } from '../../dev/testing/stations';
 import { findTraces } from '../../dev/testing/traces';
 import { saveRun } from '../../dev/testing/tracks';
@@ -214,7 +215,8 @@ test('deletion: it offers to upload a waiting run and to save the export first',
   openPhone,
 }) => {
   const nora = await server.signUp('Nora Frick');
-  await saveRun(server, nora, { title: 'Yesterday' });
+  const run = await saveRun(server, nora, { title: 'Yesterday' });
+  await cheerOn(await server.signUp('Mia Kaiser'), run);
   const phone = await openPhone({ runner: nora, path: '/delete-account' });
   await queueRun(phone, 'Today');
   await phone.tap('Upload now');
@@ -222,6 +224,7 @@ test('deletion: it offers to upload a waiting run and to save the export first',
   await phone.page.unrouteAll();
   await phone.page.evaluate(() => preview.services.uploads.flush());
   await expect(phone.role('group', 'Runs: 2')).toBeVisible();
+  await expect(phone.text('Also the 1 cheer you were given.')).toBeVisible();
 
   await phone.tap('Download my data first');
   await expect(phone.button(/^Save my data/)).toBeVisible();
