@@ -68,10 +68,10 @@ export function addEndpoint(
         }
       },
     // Parsing drops whatever the schema does not name, so a wide row cannot leak a column.
-    serializerCompiler:
-      ({ schema }) =>
-      (data: unknown) =>
-        JSON.stringify((schema as z.ZodType).parse(data)),
+    serializerCompiler({ schema }) {
+      const compiled = z.compile(schema as z.ZodType);
+      return (data: unknown) => JSON.stringify(compiled.parse(data));
+    },
 
     async onRequest(request) {
       request.setDecorator('admission', await admit(ctx, endpoint, request));

@@ -46,5 +46,5 @@ export function runViewColumns(viewer: RunnerId, runs = 'runs', users = 'users')
 }
 
 export function toRunView<Row extends RunViewRow>(row: Row): Row & RunView {
-  return { ...row, avgPaceSPerKm: paceOf(row.distanceM, row.movingTimeS) };
+  return { avgPaceSPerKm: paceOf(row.distanceM, row.movingTimeS), ...row };
 }

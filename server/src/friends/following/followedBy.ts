@@ -8,9 +8,9 @@ export type IntroducedRow = { person: Person } & Pick<IntroducedPerson, 'followe
  * Selects `users` as an `IntroducedRow`. "Followed by" tells only what the viewer could read in
  * the following lists of the runners whom they follow, and names no one who keeps out of lists.
  */
-export function introducedColumns(viewer: RunnerId): SQL {
+export function introducedColumns(viewer: RunnerId, person = personJson(viewer)): SQL {
   // "is true" keeps the test a subplan, which hashes the viewer's follows once for all rows.
-  return sql`${personJson(viewer)} as person, (
+  return sql`${person} as person, (
     select json_build_object('name', min(via.display_name), 'others', count(*) - 1)
     from follows theirs join users via on via.id = theirs.follower_id
     where ${agreesToListing()}
@@ -25,5 +25,5 @@ export function flattened<Row extends { person: Person }>({
   person,
   ...rest
 }: Row): Person & Omit<Row, 'person'> {
-  return { ...person, ...rest };
+  return Object.assign({}, person, rest);
 }

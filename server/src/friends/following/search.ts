@@ -3,7 +3,7 @@ import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { inSearchSample } from '../../db/schema';
 import { statement } from '../../db/statement';
 import type { Context } from '../../platform/context';
-import { runnerListed } from '../../visibility';
+import { personJson, runnerListed } from '../../visibility';
 import { flattened, introducedColumns, type IntroducedRow } from './followedBy';
 
 const MOST_RESULTS = 20;
@@ -18,16 +18,20 @@ const matches = (query: Placeholder): SQL => sql`search_name @@ (select ${query}
 const COLUMNS = sql`id, display_name, avatar_id, follow_policy, listed, present`;
 
 function strangers(fit: keyof NameQueries, condition: SQL): SQL {
-  const select = sql`select ${COLUMNS}, '${sql.raw(fit)}' from users
+  const select = sql`select ${COLUMNS}, false, '${sql.raw(fit)}' from users
     where ${condition} and id <> all(array(select id from connected))`;
   return sql`${select} and ${inSearchSample} union all ${select} and not ${inSearchSample}`;
 }
+
+/** No follow links a stranger with the viewer, and a null viewer spares the two look-ups. */
+const foundPerson = (viewerId: Placeholder): SQL =>
+  personJson(sql`(case when is_connected then ${viewerId}::uuid end)`);
 
 // `found` is planned as if read to its end, which takes the indexes, but read only up to the limit.
 const findByName = statement<{ viewerId: string } & NameQueries, Found>(
   ({ viewerId, whole, begun, near }) => sql`
     with connected as materialized (
-      select ${COLUMNS},
+      select ${COLUMNS}, true as is_connected,
         case when ${matches(whole)} then 'whole' when ${matches(begun)} then 'begun' else 'near' end as fit
       from users where id = any(array(
         select followee_id from follows where follower_id = ${viewerId}
@@ -39,7 +43,7 @@ const findByName = statement<{ viewerId: string } & NameQueries, Found>(
       union all ${strangers('begun', sql`${matches(begun)} and not ${matches(whole)}`)}
       union all ${strangers('near', sql`${matches(near)} and not ${matches(begun)}`)}
     )
-    select ${introducedColumns(viewerId)}, fit from found users
+    select ${introducedColumns(viewerId, foundPerson(viewerId))}, fit from found users
     where id <> ${viewerId} and ${runnerListed(viewerId)} is true
     limit ${sql.raw(String(MOST_RESULTS + 1))}`,
 );
