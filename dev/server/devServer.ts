@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createServer as createListener, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import cors from '@fastify/cors';
 import { readConfig, type Settings } from '@lamppost/server/platform/config';
@@ -9,6 +7,7 @@ import { createServer, type Server } from '@lamppost/server/server';
 import { startApple, type AppleStandIn } from './apple';
 import { createDevClock, type DevClock } from './clock';
 import { startInbox, type Inbox } from './inbox';
+import { workerBundle } from './workerBundle';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -26,19 +25,6 @@ export interface DevServer extends Server {
   clock: DevClock;
   inbox: Inbox;
   apple: AppleStandIn;
-}
-
-/** A port that nothing listens on: the wanted one if it is free, otherwise any. */
-export async function freePort(wanted = 0): Promise<number> {
-  const listener = createListener().listen(wanted, '127.0.0.1');
-  try {
-    await once(listener, 'listening');
-  } catch {
-    return freePort();
-  }
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }
 
 export function devSettings(
@@ -71,7 +57,7 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     sms: inbox.sms,
     apple: apple.gateway,
     logStream: process.stderr,
-    workerEntry: new URL('worker.js', import.meta.url),
+    workerEntry: await workerBundle(),
     ...options.world,
   });
 

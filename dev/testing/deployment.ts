@@ -13,7 +13,8 @@ import {
   type Profile,
   type RunnerClient,
 } from '../server/client';
-import { devSettings, freePort } from '../server/devServer';
+import { devSettings } from '../server/devServer';
+import { freePort } from '../server/ports';
 import { startInbox, type Inbox } from '../server/inbox';
 import { createThrowawayDatabase } from '../server/postgres';
 import { REPOSITORY } from '../tools';

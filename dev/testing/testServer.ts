@@ -11,12 +11,8 @@ import {
   type Profile,
   type RunnerClient,
 } from '../server/client';
-import {
-  createDevServer,
-  freePort,
-  type DevServer,
-  type DevServerOptions,
-} from '../server/devServer';
+import { createDevServer, type DevServer, type DevServerOptions } from '../server/devServer';
+import { freePort } from '../server/ports';
 import { createThrowawayDatabase } from '../server/postgres';
 import { addDevRoutes } from '../server/routes';
 

@@ -1,4 +1,3 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { Devices } from '@/src/devices';
 import { createSocketPush } from '@/src/devices/native/push';
 import { serverUrl } from '../serverUrl';
@@ -6,6 +5,7 @@ import { apple } from './apple';
 import { cards } from './cards';
 import { clock } from './clock';
 import { contacts } from './contacts';
+import { openDatabase } from './database';
 import { files } from './files';
 import { location } from './location';
 import { map } from './map';
@@ -23,7 +23,7 @@ export const previewDevices: Devices = {
   openSystemSettings,
   keyValue: browserStorage('app.'),
   secureStorage: browserStorage('keychain.'),
-  openDatabase: openDatabaseAsync,
+  openDatabase,
   files,
   picker,
   share,
