@@ -18,7 +18,7 @@ function attempt(decode: () => Buffer[]): Buffer[] {
 }
 
 /** A blob, and whatever it holds as gzip, as a zip, or sealed with the server's secret. */
-export function decoded({ ctx }: Pick<Site, 'ctx'>, blob: Buffer): Buffer[] {
+function decoded({ ctx }: Pick<Site, 'ctx'>, blob: Buffer): Buffer[] {
   return [
     blob,
     ...attempt(() => [gunzipSync(blob)]),

@@ -8,7 +8,7 @@ import { accountSchema } from './accounts';
 import { idParams, idSchema, instantSchema, pageOf, pageQuery, runnerSchema } from './common';
 import { defineRoute } from './route';
 
-export const runTitleSchema = typedText({ subject: 'The title', min: 1, max: 60 });
+const runTitleSchema = typedText({ subject: 'The title', min: 1, max: 60 });
 const visibilitySchema = z.enum(VISIBILITIES, 'Choose who can see this run.');
 
 export const runFormSchema = z.object({ title: runTitleSchema, visibility: visibilitySchema });

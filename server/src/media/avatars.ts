@@ -23,7 +23,7 @@ const UPLOADS: Limit = {
 // Not `present`: a newcomer picks a photo before they have a name.
 const inGoodStanding = and(isNull(users.deletionRequestedAt), isNull(users.suspendedAt));
 
-export function avatarFile(userId: string, avatarId: string): FileKey {
+function avatarFile(userId: string, avatarId: string): FileKey {
   return { userId, store: 'avatars', name: `${avatarId}.jpg` };
 }
 
