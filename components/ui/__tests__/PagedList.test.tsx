@@ -7,7 +7,9 @@ import { usePages } from '@/src/hooks/usePages';
 import { PagedList } from '../PagedList';
 
 // Nothing has a size here, so FlashList would always be at its end. FlatList takes the same props.
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
 jest.useFakeTimers();
 
 const ANSWER_MS = 100;

@@ -102,22 +102,18 @@ const anyNeighbor = fc.record({
 async function addNeighbor(viewer, { tie, history }) {
   const { db } = server.ctx;
   const id = randomUUID();
-  await db
-    .insert(users)
-    .values({
-      id,
-      displayName: 'Neighbor',
-      createdAt: 1,
-      suspendedAt: tie === 'suspended' ? 1 : null,
-    });
-  await db
-    .insert(follows)
-    .values({
-      followerId: viewer.id,
-      followeeId: id,
-      createdAt: 1,
-      state: tie === 'requested' ? 'requested' : 'following',
-    });
+  await db.insert(users).values({
+    id,
+    displayName: 'Neighbor',
+    createdAt: 1,
+    suspendedAt: tie === 'suspended' ? 1 : null,
+  });
+  await db.insert(follows).values({
+    followerId: viewer.id,
+    followeeId: id,
+    createdAt: 1,
+    state: tie === 'requested' ? 'requested' : 'following',
+  });
   if (tie === 'muted')
     await db.insert(mutes).values({ muterId: viewer.id, mutedId: id, createdAt: 1 });
   const figures = {
