@@ -13,12 +13,21 @@ const INNER_WORD_START =
 
 const MIN_LETTERS_FOR_TYPO = 4;
 const MIN_LETTERS_FOR_TYPO_IN_PREFIX = 6;
+/** So short a prefix has a key of its own, or the index would gather thousands of words for it. */
+const MOST_INITIALS = 3;
 
 const wordsOf = (folded: string): string[] => folded.replace(PUNCTUATION, ' ').match(WORD) ?? [];
 
 const wordKey = (word: string): string => `'${word.replace(/['\\]/g, '$&$&')}'`;
-const prefixKey = (word: string): string => `${wordKey(word)}:*`;
+const initialsKey = (letters: string): string => wordKey(`!${letters}`);
+const prefixKey = (word: string): string =>
+  Array.from(word).length <= MOST_INITIALS ? initialsKey(word) : `${wordKey(word)}:*`;
 const typoKey = (word: string): string => wordKey(`?${word}`);
+
+function initialsOf(word: string): string[] {
+  const letters = Array.from(word).slice(0, MOST_INITIALS);
+  return letters.map((_, at) => letters.slice(0, at + 1).join(''));
+}
 
 /** Two words that are one typo apart meet once a letter is dropped from either or both. */
 function withOneLetterDropped(word: string): string[] {
@@ -44,10 +53,10 @@ export function searchKeysOf(name: string): string {
   const words = wordsOf(folded);
   const unpunctuated = folded.split(' ').map((part) => wordsOf(part).join(''));
   const respelled = wordsOf(foldForSearch(withDigraphs(name)));
+  const forms = [...words, ...respelled, ...unpunctuated, ...words.flatMap(innerWordsOf)];
   const keys = [
-    ...[...words, ...respelled, ...unpunctuated, ...words.flatMap(innerWordsOf)]
-      .filter(Boolean)
-      .map(wordKey),
+    ...forms.filter(Boolean).map(wordKey),
+    ...forms.flatMap(initialsOf).map(initialsKey),
     ...[...words.flatMap(withOneLetterDropped), ...runTogether(words)].map(typoKey),
   ];
   return [...new Set(keys)].join(' ');

@@ -1,7 +1,7 @@
 import { nameQueriesOf, type IntroducedPerson, type NameQueries } from '@lamppost/core';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { inSearchSample } from '../../db/schema';
-import { statement } from '../../db/statement';
+import { statement, type Placeholders, type Statement } from '../../db/statement';
 import type { Context } from '../../platform/context';
 import { personJson, runnerListed } from '../../visibility';
 import { flattened, introducedColumns, type IntroducedRow } from './followedBy';
@@ -10,55 +10,76 @@ const MOST_RESULTS = 20;
 
 const FIT = { whole: 0, begun: 1, near: 2 } satisfies Record<keyof NameQueries, number>;
 
-type Found = IntroducedRow & { fit: keyof NameQueries };
+type Found = IntroducedRow & { fit: number };
+
+const literal = (value: number): SQL => sql.raw(String(value));
 
 // Behind a subquery, the planner cannot see the name, and so plans once instead of for each search.
 const matches = (query: Placeholder): SQL => sql`search_name @@ (select ${query}::tsquery)`;
 
 const COLUMNS = sql`id, display_name, avatar_id, follow_policy, listed, present`;
 
-function strangers(fit: keyof NameQueries, condition: SQL): SQL {
-  const select = sql`select ${COLUMNS}, false, '${sql.raw(fit)}' from users
-    where ${condition} and id <> all(array(select id from connected))`;
-  return sql`${select} and ${inSearchSample} union all ${select} and not ${inSearchSample}`;
+type Values = NameQueries & { viewerId: string };
+
+const fitOf = ({ whole, begun }: Placeholders<Values>): SQL => sql`case
+  when ${matches(whole)} then ${literal(FIT.whole)}
+  when ${matches(begun)} then ${literal(FIT.begun)} else ${literal(FIT.near)} end`;
+
+const strangers = (fit: SQL, condition: SQL): SQL => sql`
+  select ${COLUMNS}, false, ${fit} as fit from users
+  where ${condition} and id <> all(array(select id from connected))`;
+
+/** A few letters may match thousands, so each step is taken only if the list is not yet full. */
+function stepByStep({ whole, begun, near }: Placeholders<Values>): SQL {
+  const steps = [
+    strangers(literal(FIT.whole), matches(whole)),
+    strangers(literal(FIT.begun), sql`${matches(begun)} and not ${matches(whole)}`),
+    strangers(literal(FIT.near), sql`${matches(near)} and not ${matches(begun)}`),
+  ].flatMap((step) => [sql`${step} and ${inSearchSample}`, sql`${step} and not ${inSearchSample}`]);
+  return sql.join(steps, sql` union all `);
 }
 
-/** No follow links a stranger with the viewer, and a null viewer spares the two look-ups. */
-const foundPerson = (viewerId: Placeholder): SQL =>
-  personJson(sql`(case when is_connected then ${viewerId}::uuid end)`);
+/** Two long words match few, and would take every step. */
+function allAtOnce(values: Placeholders<Values>): SQL {
+  return sql`(${strangers(fitOf(values), matches(values.near))} order by fit)`;
+}
 
 // `found` is planned as if read to its end, which takes the indexes, but read only up to the limit.
-const findByName = statement<{ viewerId: string } & NameQueries, Found>(
-  ({ viewerId, whole, begun, near }) => sql`
-    with connected as materialized (
-      select ${COLUMNS}, true as is_connected,
-        case when ${matches(whole)} then 'whole' when ${matches(begun)} then 'begun' else 'near' end as fit
-      from users where id = any(array(
-        select followee_id from follows where follower_id = ${viewerId}
-        union all select follower_id from follows where followee_id = ${viewerId}
-      )) and (${matches(near)}) is true
-    ), found as materialized (
-      select * from connected
-      union all ${strangers('whole', matches(whole))}
-      union all ${strangers('begun', sql`${matches(begun)} and not ${matches(whole)}`)}
-      union all ${strangers('near', sql`${matches(near)} and not ${matches(begun)}`)}
-    )
-    select ${introducedColumns(viewerId, foundPerson(viewerId))}, fit from found users
-    where id <> ${viewerId} and ${runnerListed(viewerId)} is true
-    limit ${sql.raw(String(MOST_RESULTS + 1))}`,
-);
+function searchStatement(strangersOf: typeof allAtOnce): Statement<Values, Found> {
+  return statement((values) => {
+    const { viewerId, near } = values;
+    // No follow links a stranger with the viewer, and a null viewer spares the two look-ups.
+    const person = personJson(sql`(case when is_connected then ${viewerId}::uuid end)`);
+    return sql`
+      with connected as materialized (
+        select ${COLUMNS}, true as is_connected, ${fitOf(values)} as fit
+        from users where id = any(array(
+          select followee_id from follows where follower_id = ${viewerId}
+          union all select follower_id from follows where followee_id = ${viewerId}
+        )) and (${matches(near)}) is true
+      ), found as materialized (select * from connected union all ${strangersOf(values)})
+      select ${introducedColumns(viewerId, person)}, fit from found users
+      where id <> ${viewerId} and ${runnerListed(viewerId)} is true
+      limit ${literal(MOST_RESULTS + 1)}`;
+  });
+}
+
+const TWO_LONG_WORDS = /\S{3} .*\S{3}/u;
+
+const findAmongMany = searchStatement(stepByStep);
+const findAmongFew = searchStatement(allAtOnce);
 
 /** Among strangers, a guess at a typo comes last, whoever follows that runner. */
 function distanceOf({ person, followedBy, fit }: Found): number {
   if (person.outgoing === 'following') return 0;
   if (person.outgoing !== 'none' || person.incoming !== 'none') return 1;
-  return (fit === 'near' ? 4 : 2) + Number(!followedBy);
+  return (fit === FIT.near ? 4 : 2) + Number(!followedBy);
 }
 
 function byRank(one: Found, other: Found): number {
   return (
     distanceOf(one) - distanceOf(other) ||
-    FIT[one.fit] - FIT[other.fit] ||
+    one.fit - other.fit ||
     one.person.displayName.localeCompare(other.person.displayName)
   );
 }
@@ -69,7 +90,8 @@ export async function searchRunners(
   typed: string,
 ): Promise<{ items: IntroducedPerson[]; hasMore: boolean }> {
   const queries = nameQueriesOf(typed);
-  const rows = queries ? await findByName(ctx.db, { viewerId, ...queries }) : [];
+  const find = TWO_LONG_WORDS.test(typed) ? findAmongFew : findAmongMany;
+  const rows = queries ? await find(ctx.db, { viewerId, ...queries }) : [];
   return {
     items: rows.slice(0, MOST_RESULTS).sort(byRank).map(flattened),
     hasMore: rows.length > MOST_RESULTS,
