@@ -25,10 +25,13 @@ const countAgain = statement<{ runIds: string[] }>(
     where counts.run_id = any(${runIds}::uuid[])`,
 );
 
-const runsReactedTo = statement<{ userId: string }, { runId: string }>(
+// Such runs have their counts already. Locking the runs too would rewrite a page for each.
+const lockCountsReactedTo = statement<{ userId: string }, { runId: string }>(
   ({ userId }) => sql`
-    select run_id as "runId" from cheers where user_id = ${userId}
-    union select run_id from comments where user_id = ${userId}`,
+    select run_id as "runId" from reaction_counts where run_id = any(array(
+      select run_id from cheers where user_id = ${userId}
+      union all select run_id from comments where user_id = ${userId}
+    )) order by run_id for no key update`,
 );
 
 /**
@@ -47,6 +50,6 @@ export async function recountReactions(
 
 /** Call it in the transaction that changes whether the runner is present. */
 export async function recountReactionsBy(tx: Transaction, userId: string): Promise<void> {
-  const runIds = (await runsReactedTo(tx, { userId })).map(({ runId }) => runId);
-  await recountReactions(tx, runIds);
+  const runIds = (await lockCountsReactedTo(tx, { userId })).map(({ runId }) => runId);
+  await countAgain(tx, { runIds });
 }

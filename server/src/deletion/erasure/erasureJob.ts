@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@lamppost/core';
 import { tidyUpIfErased } from '../../accounts/erased';
-import { lock, transaction, type Transaction } from '../../db/database';
+import { transaction, type Transaction } from '../../db/database';
 import { deletions } from '../../db/schema';
 import type { Context } from '../../platform/context';
 import type { Job } from '../../platform/feature';
 import { describeError } from '../../platform/log';
+import { lockStandings } from '../../standing/changeStanding';
 import {
   findOpenDeletion,
   isDueBy,
@@ -28,7 +29,7 @@ const TURN_MS = 5 * SECOND_MS;
  * all erasures: two friends' share rows, and other runners should feel no more than one.
  */
 async function holdInPlace(tx: Transaction, { id, step }: OpenDeletion): Promise<boolean> {
-  await lock(tx, 'erasure');
+  await lockStandings(tx);
   return (await findOpenDeletion(tx, { id }))?.step === step;
 }
 
