@@ -10,6 +10,6 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     // Each file has a server and a database of its own, so files can share loaded modules.
     isolate: false,
-    maxWorkers: 2,
+    maxWorkers: 3,
   },
 });
