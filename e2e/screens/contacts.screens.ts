@@ -76,6 +76,7 @@ test('the end of onboarding', async ({ server, openPhone }) => {
   await phone.tap('Text me a code');
   await captureAt(phone, 'Check your texts', 'onboarding-number-code');
   await typeCode(phone, server, '+12025550100');
+  await captureAt(phone, 'See who you already know', 'onboarding-contacts');
   await phone.tap('Continue');
   await captureAt(phone, 'Mia Kaiser', 'onboarding-matches');
 });

@@ -6,6 +6,10 @@ test('sign-in and the start of onboarding', async ({ server, openPhone }) => {
   await expect(phone.button('Sign in with Apple')).toBeVisible();
   await capture(phone, 'sign-in');
 
+  await phone.type('E-mail', 'nora');
+  await phone.tap('Send me a sign-in link');
+  await capture(phone, 'sign-in-refused');
+
   await phone.type('E-mail', 'nora@example.com');
   await phone.tap('Send me a sign-in link');
   await phone.type('6-digit code', '123');
