@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { isSameISOWeek } from 'date-fns/isSameISOWeek';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
@@ -13,11 +13,19 @@ import { useNow } from '@/src/hooks/useNow';
 import { space, themedStyles } from '@/src/theme';
 
 const BAR_HEIGHT = { least: 3, most: 56 };
+/** On a narrower screen the dates would touch, so every other bar goes without. */
+const ALL_DATES_WIDTH_PX = 360;
 
 const mondayOf = (week: WeekTotal, pattern: string): string =>
   format(parseISO(week.monday), pattern);
 
-function WeekBar({ week, share }: { week: WeekTotal; share: number }): ReactNode {
+interface WeekBarProps {
+  week: WeekTotal;
+  share: number;
+  isDated: boolean;
+}
+
+function WeekBar({ week, share, isDated }: WeekBarProps): ReactNode {
   const styles = useStyles();
   const small = {
     maxFontSizeMultiplier: 1.1,
@@ -45,7 +53,7 @@ function WeekBar({ week, share }: { week: WeekTotal; share: number }): ReactNode
         ]}
       />
       <Text variant="small" tone="muted" {...small}>
-        {mondayOf(week, 'M/d')}
+        {isDated ? mondayOf(week, 'M/d') : '\u00a0'}
       </Text>
     </Column>
   );
@@ -55,6 +63,7 @@ function WeekBar({ week, share }: { week: WeekTotal; share: number }): ReactNode
 export function WeeklyTotals({ weeks }: { weeks: WeekTotal[] }): ReactNode {
   const styles = useStyles();
   const now = useNow();
+  const fitsAllDates = useWindowDimensions().width >= ALL_DATES_WIDTH_PX;
   const [latest] = weeks;
   if (!latest) return null;
 
@@ -72,8 +81,13 @@ export function WeeklyTotals({ weeks }: { weeks: WeekTotal[] }): ReactNode {
           <Stat size="figureSmall" label="Runs" value={formatNumber(latest.runCount)} />
         </Row>
         <View style={styles.bars}>
-          {weeks.map((week) => (
-            <WeekBar key={week.monday} week={week} share={week.distanceM / longestM} />
+          {weeks.map((week, index) => (
+            <WeekBar
+              key={week.monday}
+              week={week}
+              share={week.distanceM / longestM}
+              isDated={fitsAllDates || index % 2 === 0}
+            />
           ))}
         </View>
       </Card>

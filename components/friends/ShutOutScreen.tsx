@@ -45,14 +45,14 @@ const LISTS = {
     title: 'Muted runners',
     icon: VolumeX,
     Entry: MutedRow,
-    meaning: 'Their runs stay out of your feed. They aren’t told.',
+    meaning: 'A muted runner’s runs stay out of your feed. They aren’t told.',
     howTo: 'To mute a runner, open the menu on their profile.',
   },
   blocked: {
     title: 'Blocked runners',
     icon: Ban,
     Entry: BlockedRow,
-    meaning: 'You can’t see each other anywhere in Lamppost. They aren’t told.',
+    meaning: 'You and a blocked runner can’t see each other anywhere. They aren’t told.',
     howTo: 'To block a runner, open the menu on their profile.',
   },
 };

@@ -5,7 +5,6 @@ import { RunAnalysis } from '@/components/runs/RunAnalysis';
 import { VisibilityChoice } from '@/components/runs/VisibilityChoice';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
-import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/QueryStates';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -99,10 +98,13 @@ export function RunSummary({ run, onDecide }: RunSummaryProps): ReactNode {
                   selectTextOnFocus
                 />
               </View>
-              <Column gap="sm" onLayout={place('visibility')}>
-                <ErrorText error={form.errorOf('visibility')} />
-                <VisibilityChoice value={form.visibility} onChange={form.setVisibility} />
-              </Column>
+              <View onLayout={place('visibility')}>
+                <VisibilityChoice
+                  value={form.visibility}
+                  onChange={form.setVisibility}
+                  error={form.errorOf('visibility')}
+                />
+              </View>
             </RunAnalysis>
           </>
         )}

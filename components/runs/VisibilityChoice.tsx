@@ -35,8 +35,8 @@ interface VisibilityChoiceProps {
 export function VisibilityChoice({ error, ...choice }: VisibilityChoiceProps): ReactNode {
   return (
     <Section label={LABEL}>
-      <ChoiceGroup label={LABEL} choices={CHOICES} {...choice} />
       <ErrorText error={error} />
+      <ChoiceGroup label={LABEL} choices={CHOICES} {...choice} />
     </Section>
   );
 }

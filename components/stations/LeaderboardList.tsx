@@ -46,4 +46,6 @@ export function LeaderboardList({
   );
 }
 
-const styles = StyleSheet.create({ pinned: { paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+});

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TARGET_SIZE, themedStyles } from '@/src/theme';
+import { BORDER_WIDTH, space, TARGET_SIZE, themedStyles } from '@/src/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -42,6 +42,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = fixed || contentHeight - space.gutter > frameHeight;
 
   return (
     <View style={[styles.screen, { paddingBottom: isTab ? 0 : insets.bottom }]}>
@@ -54,7 +57,7 @@ export function Screen({
             {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
             <Column fill>
               {title && (
-                <Text variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+                <Text variant={isTab ? 'title' : 'heading'} numberOfLines={3}>
                   {title}
                 </Text>
               )}
@@ -70,12 +73,14 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         )}
         {footer && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, runsUnderFooter && styles.ruled]}>
             {footer}
           </Column>
         )}
@@ -94,5 +99,12 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: space.xs,
     paddingBottom: space.gutter,
   },
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.lg },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm + 2,
+    paddingBottom: space.lg,
+    borderTopWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
+  },
+  ruled: { borderColor: colors.border },
 }));

@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, SOFT_SHADOW, space, TARGET_SIZE, themedStyles } from '@/src/theme';
+import {
+  BORDER_WIDTH,
+  radius,
+  SOFT_SHADOW,
+  space,
+  TARGET_SIZE,
+  themedStyles,
+  useScheme,
+} from '@/src/theme';
 import type { ChoiceProps } from './ChoiceGroup';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -12,6 +20,8 @@ export function Segmented<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  // A shadow does not show on a dark ground.
+  const chosen = [styles.chosen, useScheme() === 'dark' && styles.ringed];
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {choices.map((choice) => {
@@ -24,7 +34,7 @@ export function Segmented<Value>({
             onPress={() => onChange(choice.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isChosen && styles.chosen]}>
+            <View style={[styles.segment, isChosen && chosen]}>
               <Text variant="smallStrong" tone={isChosen ? 'text' : 'muted'} centered>
                 {choice.label}
               </Text>
@@ -46,4 +56,9 @@ const useStyles = themedStyles((colors) => ({
   target: { flex: 1, minHeight: TARGET_SIZE, paddingVertical: space.xs },
   segment: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.small },
   chosen: { backgroundColor: colors.surface, boxShadow: SOFT_SHADOW },
+  ringed: {
+    padding: space.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.muted,
+  },
 }));

@@ -5,7 +5,7 @@ import { Column } from './Layout';
 import { Text } from './Text';
 
 const UNIT_VARIANTS = {
-  figureHero: 'subheading',
+  figureHero: 'figure',
   figureLarge: 'strong',
   figure: 'smallStrong',
   figureSmall: 'small',

@@ -12,7 +12,7 @@ import { PhoneField } from './PhoneField';
 
 const FORMS = {
   phone: { Field: PhoneField, title: 'What’s your number?', send: 'Text me a code' },
-  email: { Field: EmailField, title: 'What’s your other e-mail?', send: 'E-mail me a code' },
+  email: { Field: EmailField, title: 'Add an e-mail address', send: 'E-mail me a code' },
 };
 
 const UNANSWERED = new ApiError('invalid', 'First choose who can find you by it.');

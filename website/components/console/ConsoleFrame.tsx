@@ -23,9 +23,9 @@ function Navigation(): ReactNode {
           key={href}
           href={href}
           aria-current={pathname === href ? 'page' : undefined}
-          className="flex min-h-11 items-center gap-2 rounded-control px-4 text-sm font-bold text-muted hover:bg-raised aria-[current]:bg-glow aria-[current]:text-accent"
+          className="flex min-h-11 items-center gap-2 rounded-control px-4 text-sm font-bold text-muted hover:bg-raised aria-[current]:bg-glow aria-[current]:text-accent max-sm:px-3"
         >
-          <Icon size={18} />
+          <Icon size={18} className="max-sm:hidden" />
           {label}
         </Link>
       ))}

@@ -26,7 +26,7 @@ export function Segmented<Value>({
           type="button"
           aria-pressed={choice.value === value}
           onClick={() => onChange(choice.value)}
-          className="min-h-11 grow cursor-pointer rounded-[11px] px-5 text-sm font-bold text-muted hover:text-text aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs"
+          className="min-h-11 grow cursor-pointer rounded-[11px] px-5 text-sm font-bold text-muted hover:text-text aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs dark:aria-pressed:inset-ring dark:aria-pressed:inset-ring-muted"
         >
           {choice.label}
         </button>
