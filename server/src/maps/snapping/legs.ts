@@ -55,10 +55,16 @@ function stretchesOf(legs: Leg[]): { legs: Leg[]; onStreet: boolean }[] {
   return stretches;
 }
 
+/** The true length lies between the legs', which cut bends, and the recording's, which wobbles. */
 function isConvincing(stretch: Leg[]): boolean {
-  const ranM = lengthOf(stretch.flatMap(({ from, to }) => [from, to]));
+  const atLeastM = lengthOf(stretch.flatMap(({ from, to }) => [from, to]));
+  const atMostM = lengthOf(stretch.flatMap(({ raw }) => raw));
   const snappedM = lengthOf(stretch.flatMap(({ street = [] }) => street));
-  return ranM >= MIN_STRETCH_M && Math.abs(snappedM - ranM) <= ranM * MAX_STRETCH_CHANGE;
+  return (
+    atLeastM >= MIN_STRETCH_M &&
+    snappedM >= atLeastM * (1 - MAX_STRETCH_CHANGE) &&
+    snappedM <= atMostM * (1 + MAX_STRETCH_CHANGE)
+  );
 }
 
 /** Valhalla finds a street for nearly anything, so the recording stands wherever that is in doubt. */
