@@ -1,6 +1,12 @@
 import { hasErrorCode, SECOND_MS } from '@lamppost/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient, type InfiniteData } from '@tanstack/query-core';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  type InfiniteData,
+  type Query,
+} from '@tanstack/query-core';
 import { persistQueryClient, type PersistedClient } from '@tanstack/query-persist-client-core';
 import type { Devices } from '@/src/devices';
 import type { AccountStorage } from './accountStorage';
@@ -35,6 +41,17 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** TanStack restarts a refetch that an invalidation overtakes, but takes a first fetch for fresh. */
+function repeatOvertakenFirstFetches(queryClient: QueryClient): void {
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'invalidate') return;
+    const { state, promise, queryKey } = event.query as Query;
+    if (state.fetchStatus !== 'fetching' || state.data !== undefined) return;
+    const repeat = (): void => void queryClient.invalidateQueries({ queryKey, exact: true });
+    promise?.then(repeat, repeat);
+  });
+}
+
 export function createQueryCache(
   { online, foreground }: Pick<Devices, 'online' | 'foreground'>,
   session: Session,
@@ -53,6 +70,7 @@ export function createQueryCache(
       },
     },
   });
+  repeatOvertakenFirstFetches(queryClient);
   onlineManager.setOnline(online.getState());
   onlineManager.setEventListener((setOnline) =>
     online.subscribe((isOnline) => setOnline(isOnline)),
