@@ -21,6 +21,9 @@ import { clearRows, indexOfStep, nameOfStep, STEPS, type Step } from './steps';
 
 const ROWS_PER_BATCH = 1000;
 
+/** Leaves the database, and above all its disk, to other runners for most of the time. */
+const REST_PER_WORK = 3;
+
 /** After this long the job queues itself again, so that neither others nor a shutdown wait long. */
 const TURN_MS = 5 * SECOND_MS;
 
@@ -43,8 +46,7 @@ async function clearBatch(ctx: Context, deletion: OpenDeletion, step: Step): Pro
     await updateDeletion(tx, deletion, { step: next, lastError: null });
     return full;
   });
-  // Resting as long as it worked leaves the database to other runners half of the time.
-  if (isFull) await sleep(Math.min(SECOND_MS, performance.now() - startedAt));
+  if (isFull) await sleep(Math.min(SECOND_MS, REST_PER_WORK * (performance.now() - startedAt)));
 }
 
 async function advance(ctx: Context, deletion: OpenDeletion): Promise<void> {
